@@ -1,0 +1,1 @@
+"""Sign-in, sessions, profiles, blocks, bans and rate limits."""

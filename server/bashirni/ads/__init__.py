@@ -1,0 +1,1 @@
+"""Ads: their lifecycle, visibility, lists, views and contacts."""

@@ -1,0 +1,1 @@
+"""Match alerts: inbox, pushes and live updates."""

@@ -1,0 +1,1 @@
+"""Kuwait's governorates and areas, and car makes and models."""

@@ -1,0 +1,1 @@
+"""Settings, database, HTTP and task plumbing that knows nothing about the domains."""

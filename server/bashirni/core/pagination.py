@@ -1,0 +1,82 @@
+"""Keyset pagination, newest first. A row that is added meanwhile shifts no later page."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from typing import Any, Generic, TypeVar
+
+from sqlalchemy import ColumnElement, DateTime, Select, literal, tuple_
+from sqlalchemy.orm import InstrumentedAttribute
+
+from bashirni.core.database import db
+from bashirni.core.errors import CommonFieldErrorCode, InvalidFieldsError
+from bashirni.core.limits import PAGE_SIZE
+
+Item = TypeVar("Item")
+SortColumn = InstrumentedAttribute[Any] | ColumnElement[Any]
+
+EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
+MICROSECOND = timedelta(microseconds=1)
+MAX_BIGINT = 2**63 - 1
+
+
+@dataclass(frozen=True)
+class Page(Generic[Item]):
+    items: list[Item]
+    next_cursor: str | None
+
+
+def fetch_page(
+    statement: Select[*tuple[Any, ...]],
+    sort_columns: Sequence[SortColumn],
+    cursor: str | None,
+    *,
+    cursor_field: str = "cursor",
+) -> Page[Any]:
+    """Return the page of `statement` that follows `cursor`, descending by `sort_columns`.
+
+    The sort columns hold timestamps or bigints, and together they are unique. An item is the
+    selected entity, or a tuple when `statement` selects several. A damaged cursor raises a 422
+    that names `cursor_field`.
+    """
+    if cursor:
+        cursor_values = decode_cursor(cursor, sort_columns, cursor_field)
+        statement = statement.where(tuple_(*sort_columns) < tuple_(*cursor_values))
+    rows = db.session.execute(
+        statement.add_columns(*sort_columns)
+        .order_by(*(column.desc() for column in sort_columns))
+        .limit(PAGE_SIZE + 1)
+    ).all()
+    key_length = len(sort_columns)
+    selections = [row[:-key_length] for row in rows[:PAGE_SIZE]]
+    has_next_page = len(rows) > PAGE_SIZE
+    return Page(
+        items=[selection[0] if len(selection) == 1 else selection for selection in selections],
+        next_cursor=encode_cursor(rows[PAGE_SIZE - 1][-key_length:]) if has_next_page else None,
+    )
+
+
+def encode_cursor(values: Sequence[datetime | int]) -> str:
+    numbers = (
+        (value - EPOCH) // MICROSECOND if isinstance(value, datetime) else value for value in values
+    )
+    return ".".join(f"{number:x}" for number in numbers)
+
+
+def decode_cursor(
+    cursor: str, sort_columns: Sequence[SortColumn], cursor_field: str
+) -> list[ColumnElement[Any]]:
+    try:
+        return [
+            literal(decode_cursor_value(part, column), column.type)
+            for part, column in zip(cursor.split("."), sort_columns, strict=True)
+        ]
+    except (ValueError, OverflowError):
+        raise InvalidFieldsError({cursor_field: CommonFieldErrorCode.INVALID_CURSOR}) from None
+
+
+def decode_cursor_value(part: str, column: SortColumn) -> datetime | int:
+    number = int(part, 16)
+    if not 0 <= number <= MAX_BIGINT:
+        raise ValueError(f"Cursor value {number} is outside the range of a bigint.")
+    return EPOCH + number * MICROSECOND if isinstance(column.type, DateTime) else number

@@ -1,0 +1,1 @@
+"""Protocols of the external services, and their production adapters."""

@@ -1,0 +1,1 @@
+"""Ad statistics, demand and price guidance."""

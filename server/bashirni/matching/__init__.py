@@ -1,0 +1,1 @@
+"""The matching rule, and the search results that it gives."""

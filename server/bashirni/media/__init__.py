@@ -1,0 +1,1 @@
+"""Upload, processing and serving of photos and videos."""

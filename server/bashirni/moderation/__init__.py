@@ -1,0 +1,1 @@
+"""Reports from users, and the operator's commands."""

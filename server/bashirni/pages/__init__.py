@@ -1,0 +1,1 @@
+"""The terms, the privacy policy and account deletion on the web."""

@@ -1,0 +1,1 @@
+"""Search criteria parsed from one Arabic or English sentence."""

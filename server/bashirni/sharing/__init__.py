@@ -1,0 +1,1 @@
+"""Public web pages of ads, and the app-link files."""

@@ -1,0 +1,1 @@
+"""The development entry, its fake gateways and demo data. Production imports none of it."""

@@ -1,0 +1,30 @@
+from pathlib import Path
+
+from pydantic import SecretStr
+
+from bashirni.core.settings import Settings
+
+SERVER_DIRECTORY = Path(__file__).parent.parent
+LIFTED_QUOTA = 1_000_000
+
+
+class DevelopmentSettings(Settings):
+    """Has a default for everything, and lifts the quotas on code requests."""
+
+    database_url: str = "postgresql://localhost:5432/bashirni"
+    broker_url: str = "memory://localhost"
+    secret_key: SecretStr = SecretStr("development-key-that-protects-no-real-data")
+    media_directory: Path = SERVER_DIRECTORY / ".dev-media"
+    support_email: str = "support@bashirni.example"
+    database_pool_size: int = 20
+    log_level: str = "WARNING"
+
+    code_requests_per_phone_per_hour: int = LIFTED_QUOTA
+    code_requests_per_phone_per_day: int = LIFTED_QUOTA
+    code_requests_per_address_per_hour: int = LIFTED_QUOTA
+    code_resend_interval_sec: int = 0
+
+    socket_allowed_origins: list[str] = ["*"]  # noqa: RUF012
+
+    port: int = 8000
+    seed_demo_data: bool = True
