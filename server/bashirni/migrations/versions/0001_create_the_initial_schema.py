@@ -84,6 +84,162 @@ def upgrade() -> None:
         postgresql_where=sa.text("deleted_at IS NOT NULL"),
     )
     op.create_table(
+        "ad",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False, start=100001), nullable=False),
+        sa.Column("owner_id", sa.BigInteger(), nullable=False),
+        sa.Column("idempotency_key", sa.String(length=128), nullable=True),
+        sa.Column(
+            "category",
+            sa.Enum("property", "car", name="category", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "draft", "active", "paused", "removed", name="adstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("price", sa.Integer(), nullable=True),
+        sa.Column("area_id", sa.Text(), nullable=True),
+        sa.Column("governorate_id", sa.Text(), nullable=True),
+        sa.Column("description", sa.String(length=500), server_default="", nullable=False),
+        sa.Column(
+            "property_type",
+            sa.Enum(
+                "apartment", "house", "floor", name="propertytype", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("rooms", sa.Integer(), nullable=True),
+        sa.Column("make_id", sa.Text(), nullable=True),
+        sa.Column("model_id", sa.Text(), nullable=True),
+        sa.Column("year", sa.Integer(), nullable=True),
+        sa.Column("mileage_km", sa.Integer(), nullable=True),
+        sa.Column("view_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column(
+            "updated_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("availability_confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("removal_reason", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "category = 'property' AND num_nonnulls(make_id, model_id, year, mileage_km) = 0 OR category = 'car' AND num_nonnulls(property_type, rooms) = 0",
+            name=op.f("ck_ad_fields_of_category"),
+        ),
+        sa.CheckConstraint(
+            "state IN ('draft', 'removed') OR num_nulls(price, area_id, published_at) = 0 AND (num_nulls(property_type, rooms) = 0 OR num_nulls(make_id, model_id, year, mileage_km) = 0)",
+            name=op.f("ck_ad_complete_when_published"),
+        ),
+        sa.CheckConstraint(
+            "(area_id IS NULL) = (governorate_id IS NULL)", name=op.f("ck_ad_area_governorate")
+        ),
+        sa.CheckConstraint("mileage_km BETWEEN 0 AND 2000000", name=op.f("ck_ad_mileage_km_range")),
+        sa.CheckConstraint("price BETWEEN 1 AND 9999999", name=op.f("ck_ad_price_range")),
+        sa.CheckConstraint("rooms BETWEEN 0 AND 10", name=op.f("ck_ad_rooms_range")),
+        sa.CheckConstraint("year >= 1980", name=op.f("ck_ad_year_range")),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["user_account.id"], name=op.f("fk_ad_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ad")),
+    )
+    op.create_index(
+        op.f("ix_ad_area_id_category_published_at_id"),
+        "ad",
+        ["area_id", "category", "published_at", "id"],
+        unique=False,
+        postgresql_include=[],
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.create_index(
+        op.f("ix_ad_area_id_property_type_rooms"),
+        "ad",
+        ["area_id", "property_type", "rooms"],
+        unique=False,
+        postgresql_include=["price", "owner_id"],
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.create_index(
+        op.f("ix_ad_category_price"),
+        "ad",
+        ["category", "price"],
+        unique=False,
+        postgresql_include=[],
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.create_index(
+        op.f("ix_ad_category_published_at_id"),
+        "ad",
+        ["category", "published_at", "id"],
+        unique=False,
+        postgresql_include=[],
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.create_index(
+        op.f("ix_ad_governorate_id_category_published_at_id"),
+        "ad",
+        ["governorate_id", "category", "published_at", "id"],
+        unique=False,
+        postgresql_include=[],
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.create_index(
+        op.f("ix_ad_make_id_published_at_id"),
+        "ad",
+        ["make_id", "published_at", "id"],
+        unique=False,
+        postgresql_include=[],
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.create_index(
+        op.f("ix_ad_model_id_published_at_id"),
+        "ad",
+        ["model_id", "published_at", "id"],
+        unique=False,
+        postgresql_include=[],
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.create_index(
+        op.f("ix_ad_model_id_year"),
+        "ad",
+        ["model_id", "year"],
+        unique=False,
+        postgresql_include=["price", "owner_id"],
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.create_index(op.f("ix_ad_owner_id_id"), "ad", ["owner_id", "id"], unique=False)
+    op.create_index(
+        op.f("ix_ad_owner_id_idempotency_key"),
+        "ad",
+        ["owner_id", "idempotency_key"],
+        unique=True,
+        postgresql_where=sa.text("idempotency_key IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_ad_property_type_rooms_published_at_id"),
+        "ad",
+        ["property_type", "rooms", "published_at", "id"],
+        unique=False,
+        postgresql_include=[],
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.create_index(
+        op.f("ix_ad_updated_at"),
+        "ad",
+        ["updated_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'draft'"),
+    )
+    op.create_table(
         "device_session",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("user_id", sa.BigInteger(), nullable=False),
@@ -139,13 +295,167 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_user_block")),
     )
     op.create_index(op.f("ix_user_block_blocked_id"), "user_block", ["blocked_id"], unique=False)
+    op.create_table(
+        "ad_contact",
+        sa.Column("ad_id", sa.BigInteger(), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["ad_id"], ["ad.id"], name=op.f("fk_ad_contact_ad_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["user_account.id"], name=op.f("fk_ad_contact_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("ad_id", "user_id", name=op.f("pk_ad_contact")),
+    )
+    op.create_index(op.f("ix_ad_contact_user_id"), "ad_contact", ["user_id"], unique=False)
+    op.create_table(
+        "ad_view",
+        sa.Column("ad_id", sa.BigInteger(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("viewer_key", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["ad_id"], ["ad.id"], name=op.f("fk_ad_view_ad_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["user_account.id"], name=op.f("fk_ad_view_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("ad_id", "day", "viewer_key", name=op.f("pk_ad_view")),
+    )
+    op.create_index(op.f("ix_ad_view_user_id"), "ad_view", ["user_id"], unique=False)
+    op.create_table(
+        "match_job",
+        sa.Column("ad_id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["ad_id"], ["ad.id"], name=op.f("fk_match_job_ad_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("ad_id", name=op.f("pk_match_job")),
+    )
+    op.create_table(
+        "media",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("ad_id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("photo", "video", name="mediakind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "uploading", "ready", "failed", name="mediastatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("storage_key", sa.Text(), nullable=True),
+        sa.Column("thumbnail_key", sa.Text(), nullable=True),
+        sa.Column("blurhash", sa.Text(), nullable=True),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("duration_sec", sa.Integer(), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["ad_id"], ["ad.id"], name=op.f("fk_media_ad_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+    )
+    op.create_index(op.f("ix_media_ad_id"), "media", ["ad_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_media_ad_id"), table_name="media")
+    op.drop_table("media")
+    op.drop_table("match_job")
+    op.drop_index(op.f("ix_ad_view_user_id"), table_name="ad_view")
+    op.drop_table("ad_view")
+    op.drop_index(op.f("ix_ad_contact_user_id"), table_name="ad_contact")
+    op.drop_table("ad_contact")
     op.drop_index(op.f("ix_user_block_blocked_id"), table_name="user_block")
     op.drop_table("user_block")
     op.drop_index(op.f("ix_device_session_user_id"), table_name="device_session")
     op.drop_table("device_session")
+    op.drop_index(
+        op.f("ix_ad_updated_at"), table_name="ad", postgresql_where=sa.text("state = 'draft'")
+    )
+    op.drop_index(
+        op.f("ix_ad_property_type_rooms_published_at_id"),
+        table_name="ad",
+        postgresql_include=[],
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.drop_index(
+        op.f("ix_ad_owner_id_idempotency_key"),
+        table_name="ad",
+        postgresql_where=sa.text("idempotency_key IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_ad_owner_id_id"), table_name="ad")
+    op.drop_index(
+        op.f("ix_ad_model_id_year"),
+        table_name="ad",
+        postgresql_include=["price", "owner_id"],
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.drop_index(
+        op.f("ix_ad_model_id_published_at_id"),
+        table_name="ad",
+        postgresql_include=[],
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.drop_index(
+        op.f("ix_ad_make_id_published_at_id"),
+        table_name="ad",
+        postgresql_include=[],
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.drop_index(
+        op.f("ix_ad_governorate_id_category_published_at_id"),
+        table_name="ad",
+        postgresql_include=[],
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.drop_index(
+        op.f("ix_ad_category_published_at_id"),
+        table_name="ad",
+        postgresql_include=[],
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.drop_index(
+        op.f("ix_ad_category_price"),
+        table_name="ad",
+        postgresql_include=[],
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.drop_index(
+        op.f("ix_ad_area_id_property_type_rooms"),
+        table_name="ad",
+        postgresql_include=["price", "owner_id"],
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.drop_index(
+        op.f("ix_ad_area_id_category_published_at_id"),
+        table_name="ad",
+        postgresql_include=[],
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.drop_table("ad")
     op.drop_index(
         op.f("ix_user_account_deleted_at"),
         table_name="user_account",

@@ -1,0 +1,24 @@
+"""Which ads a viewer may see. Every list, result, badge and alert uses this condition."""
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists
+
+from bashirni.accounts.models import Block
+from bashirni.ads.models import Ad, AdState
+
+
+def build_visibility_condition(
+    viewer_id: int | SQLColumnExpression[int] | None,
+) -> ColumnElement[bool]:
+    """Return the condition that an `Ad` is active and that the viewer has not blocked its owner.
+
+    `viewer_id` is a user id, a column of an enclosing query, or None for a guest.
+    """
+    is_active = Ad.state == AdState.ACTIVE
+    if viewer_id is None:
+        return is_active
+    is_blocked = (
+        exists()
+        .where(Block.blocker_id == viewer_id, Block.blocked_id == Ad.owner_id)
+        .correlate_except(Block)
+    )
+    return and_(is_active, ~is_blocked)
