@@ -3,7 +3,7 @@
 Every module of a domain package is imported, which registers its models, tasks and error codes.
 Four kinds of module also export something, by convention:
 
-    routes.py, *_routes.py   `blueprint`
+    routes.py, *_routes.py   `blueprint`; a plain Flask one stays out of openapi.json
     tasks.py                 `PERIODIC_TASKS` (optional), an interval for each task name
     commands.py              `command_group`, for the `flask` command
     extension.py             `init_app(app)`
@@ -15,7 +15,7 @@ from pkgutil import iter_modules
 from flask import Flask
 from werkzeug.middleware.proxy_fix import ProxyFix
 
-from bashirni.core.api import create_api
+from bashirni.core.api import Blueprint, create_api
 from bashirni.core.database import init_database
 from bashirni.core.error_handlers import register_error_handlers
 from bashirni.core.logs import register_request_logging
@@ -62,7 +62,8 @@ def register_domain(app: Flask, package_name: str) -> None:
     for _, module_name, _ in iter_modules(import_module(package_name).__path__):
         module = import_module(f"{package_name}.{module_name}")
         if module_name.endswith("routes"):
-            app.extensions["api"].register_blueprint(module.blueprint)
+            is_api = isinstance(module.blueprint, Blueprint)
+            (app.extensions["api"] if is_api else app).register_blueprint(module.blueprint)
         elif module_name == "tasks":
             schedule_periodic_tasks(app.extensions["celery"], getattr(module, "PERIODIC_TASKS", {}))
         elif module_name == "commands":

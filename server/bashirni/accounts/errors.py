@@ -5,7 +5,6 @@ from bashirni.core.errors import ErrorCode, FieldErrorCode
 
 class AccountErrorCode(ErrorCode):
     ACCOUNT_BANNED = auto()
-    CANNOT_BLOCK_SELF = auto()
     CODE_EXPIRED = auto()
     CODE_RECENTLY_SENT = auto()
     SMS_UNAVAILABLE = auto()

@@ -6,6 +6,7 @@ import phonenumbers
 from marshmallow import ValidationError
 
 from bashirni.accounts.errors import AccountFieldErrorCode
+from bashirni.core.database import acquire_transaction_lock
 from bashirni.core.hashing import compute_keyed_hash
 from bashirni.core.text import normalize_digits, remove_format_characters
 
@@ -38,6 +39,11 @@ def contains_phone_number(text: str, phone: str) -> bool:
     """Tell whether `text` spells the E.164 number `phone`, in any digits and separators."""
     pattern = r"[\W_ـ]*".join(phone[-NATIONAL_NUMBER_LENGTH:])
     return re.search(pattern, normalize_digits(text)) is not None
+
+
+def lock_phone(phone: str) -> None:
+    """Serialize the sign-ins, bans and deletions of `phone` until the transaction ends."""
+    acquire_transaction_lock(hash_phone(phone))
 
 
 def hash_phone(phone: str) -> str:

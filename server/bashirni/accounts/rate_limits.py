@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from http import HTTPStatus
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from bashirni.accounts.models import RateLimitEvent
 from bashirni.core.clock import get_current_time
@@ -54,6 +54,18 @@ def consume_rate_limit(
     )
     db.session.add(event)
     return event
+
+
+def refund_rate_limit(event_id: int) -> None:
+    """Undo an action that an earlier transaction counted."""
+    db.session.execute(delete(RateLimitEvent).where(RateLimitEvent.id == event_id))
+
+
+def delete_expired_events() -> None:
+    db.session.execute(
+        delete(RateLimitEvent).where(RateLimitEvent.expires_at <= get_current_time())
+    )
+    db.session.commit()
 
 
 def count_seconds_until(deadline: datetime) -> int:

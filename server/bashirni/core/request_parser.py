@@ -40,7 +40,7 @@ class RequestParser(FlaskParser):
         field_errors = {
             # An unknown field's name comes from the client and may hold a lone surrogate.
             name.encode(errors="replace").decode(): convert_messages_to_codes(messages)
-            for name, messages in dict(messages_by_field).items()  # type: ignore[arg-type]
+            for name, messages in dict(messages_by_field).items()
         }
         raise ApiError(
             HTTPStatus.UNPROCESSABLE_ENTITY,
