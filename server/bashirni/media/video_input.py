@@ -54,7 +54,7 @@ class VideoTiming:
 
 @contextmanager
 def open_video(source: IO[bytes]) -> Iterator[VideoInput]:
-    """Open `source` at its start. A parser or decoder failure in the block raises `InvalidMediaError`."""
+    """Open `source` at its start. An FFmpeg failure in the block raises `InvalidMediaError`."""
     with _open_container(source) as container:
         audio_streams = (stream for stream in container.streams.audio if stream.cctx)
         video = VideoInput(container, _select_video_stream(container), next(audio_streams, None))
