@@ -51,7 +51,7 @@ def encode_video(
         container.metadata["location"] = LOCATION
         audio_stream = audio_codec and container.add_stream(audio_codec, rate=44_100, layout="mono")
         if frame_count:
-            options = {"preset": "ultrafast", "x265-params": "log-level=none"}
+            options = {"x265-params": "log-level=none"} if codec == "hevc" else {}
             stream = container.add_stream(codec, rate=frame_rate, options=options)
             stream.cctx.width, stream.cctx.height = size
             stream.set_display_rotation(rotation)

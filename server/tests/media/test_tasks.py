@@ -22,7 +22,11 @@ def run_sweep_after(tasks, task_name, **duration):
 
 
 def test_transcoding_has_its_own_queue(tasks):
-    names = [name for name, task in tasks.celery.tasks.items() if getattr(task, "queue", "") == "transcoding"]
+    names = [
+        name
+        for name, task in tasks.celery.tasks.items()
+        if getattr(task, "queue", "") == "transcoding"
+    ]
 
     assert names == ["media.transcode_video"]
 

@@ -366,11 +366,17 @@ def upgrade() -> None:
         sa.Column("width", sa.Integer(), nullable=True),
         sa.Column("height", sa.Integer(), nullable=True),
         sa.Column("duration_sec", sa.Integer(), nullable=True),
+        sa.Column("transcode_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("transcode_attempt_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column(
             "created_at",
             sa.DateTime(timezone=True),
             server_default=sa.text("now()"),
             nullable=False,
+        ),
+        sa.CheckConstraint(
+            "status <> 'ready' OR num_nulls(storage_key, thumbnail_key) = 0",
+            name=op.f("ck_media_files_when_ready"),
         ),
         sa.ForeignKeyConstraint(
             ["ad_id"], ["ad.id"], name=op.f("fk_media_ad_id"), ondelete="CASCADE"
@@ -378,9 +384,33 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
     )
     op.create_index(op.f("ix_media_ad_id"), "media", ["ad_id"], unique=False)
+    op.create_index(
+        op.f("ix_media_created_at"),
+        "media",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("status <> 'ready'"),
+    )
+    op.create_index(
+        op.f("ix_media_transcode_due_at"),
+        "media",
+        ["transcode_due_at"],
+        unique=False,
+        postgresql_where=sa.text("transcode_due_at IS NOT NULL"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_media_transcode_due_at"),
+        table_name="media",
+        postgresql_where=sa.text("transcode_due_at IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_media_created_at"),
+        table_name="media",
+        postgresql_where=sa.text("status <> 'ready'"),
+    )
     op.drop_index(op.f("ix_media_ad_id"), table_name="media")
     op.drop_table("media")
     op.drop_table("match_job")
