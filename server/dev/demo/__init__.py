@@ -1,7 +1,5 @@
 """Demo data for the development server."""
 
-from flask import Flask
+from dev.demo.seed import seed_demo_data
 
-
-def seed_demo_data(app: Flask) -> None:
-    """Fill a database that has no users."""
+__all__ = ["seed_demo_data"]
