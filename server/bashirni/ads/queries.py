@@ -58,6 +58,12 @@ def build_ownership_condition(owner_id: int) -> ColumnElement[bool]:
     return and_(Ad.owner_id == owner_id, Ad.state != AdState.REMOVED)
 
 
+def build_my_ads_condition(owner_id: int) -> ColumnElement[bool]:
+    """An ad that a moderator removed stays in My Ads until its owner deletes it."""
+    is_listed = or_(Ad.state != AdState.REMOVED, Ad.removal_reason.is_not(None))
+    return and_(Ad.owner_id == owner_id, is_listed)
+
+
 def fetch_ad(statement: Select[Ad], ad_id: int) -> Ad:
     ad = db.session.scalar(statement.where(Ad.id == ad_id))
     if ad is None:

@@ -17,7 +17,7 @@ SHARE_PAGE_PATH = "/a"
 class ShareUrl(fields.String):
     """An ad id, rendered as the absolute URL of the ad's share page."""
 
-    def _serialize(self, value: int | None, *args: Any, **kwargs: Any) -> str:
+    def _serialize(self, value: object, *args: Any, **kwargs: Any) -> str:
         return build_public_url(f"{SHARE_PAGE_PATH}/{value}")
 
 

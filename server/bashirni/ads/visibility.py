@@ -14,11 +14,13 @@ def build_visibility_condition(
     `viewer_id` is a user id, a column of an enclosing query, or None for a guest.
     """
     is_active = Ad.state == AdState.ACTIVE
-    if viewer_id is None:
-        return is_active
-    is_blocked = (
+    return is_active if viewer_id is None else and_(is_active, ~build_block_condition(viewer_id))
+
+
+def build_block_condition(viewer_id: int | SQLColumnExpression[int]) -> ColumnElement[bool]:
+    """Return the condition that the viewer has blocked the owner of an `Ad`."""
+    return (
         exists()
         .where(Block.blocker_id == viewer_id, Block.blocked_id == Ad.owner_id)
         .correlate_except(Block)
     )
-    return and_(is_active, ~is_blocked)

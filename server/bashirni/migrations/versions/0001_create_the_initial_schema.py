@@ -330,6 +330,31 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_ad_view_user_id"), "ad_view", ["user_id"], unique=False)
     op.create_table(
+        "favourite",
+        sa.Column("ad_id", sa.BigInteger(), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("saved_price", sa.Integer(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["ad_id"], ["ad.id"], name=op.f("fk_favourite_ad_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["user_account.id"], name=op.f("fk_favourite_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("ad_id", "user_id", name=op.f("pk_favourite")),
+    )
+    op.create_index(
+        op.f("ix_favourite_user_id_created_at_ad_id"),
+        "favourite",
+        ["user_id", "created_at", "ad_id"],
+        unique=False,
+    )
+    op.create_table(
         "match_job",
         sa.Column("ad_id", sa.BigInteger(), nullable=False),
         sa.Column(
@@ -414,6 +439,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_media_ad_id"), table_name="media")
     op.drop_table("media")
     op.drop_table("match_job")
+    op.drop_index(op.f("ix_favourite_user_id_created_at_ad_id"), table_name="favourite")
+    op.drop_table("favourite")
     op.drop_index(op.f("ix_ad_view_user_id"), table_name="ad_view")
     op.drop_table("ad_view")
     op.drop_index(op.f("ix_ad_contact_user_id"), table_name="ad_contact")
