@@ -1,0 +1,54 @@
+"""The Socket.IO server. Each connection joins the room of its session and only receives."""
+
+from collections.abc import Collection
+from typing import Literal
+
+import socketio
+from flask import Flask
+from flask_socketio import SocketIO, join_room
+from sqlalchemy import select
+
+from bashirni.accounts.models import DeviceSession
+from bashirni.accounts.sessions import find_session_by_token
+from bashirni.core.database import db, is_in_array
+from bashirni.core.settings import Settings
+from bashirni.gateways.container import get_gateways
+from bashirni.gateways.live_updates import get_session_room
+
+# A client sends nothing but its token.
+MAX_MESSAGE_SIZE_BYTES = 4096
+
+
+def attach_socket_server(app: Flask, async_mode: Literal["threading", "gevent"]) -> socketio.Server:
+    """Make `app` accept WebSocket connections at /socket.io, and return their server."""
+    settings: Settings = app.extensions["settings"]
+    queue_url = settings.socket_message_queue_url
+    origins = settings.socket_allowed_origins
+    extension = SocketIO(
+        app,
+        async_mode=async_mode,
+        client_manager=socketio.RedisManager(queue_url) if queue_url else None,
+        # Without long polling, the socket processes need no sticky sessions.
+        transports=["websocket"],
+        # None allows the API's own origin, whereas an empty list disables the check.
+        cors_allowed_origins=origins or None,
+        max_http_buffer_size=MAX_MESSAGE_SIZE_BYTES,
+    )
+    extension.on_event("connect", authenticate_connection)
+    return extension.server
+
+
+def authenticate_connection(auth: object = None) -> bool:
+    """Join the room of the session that `auth["token"]` names; False refuses the connection."""
+    token = auth.get("token") if isinstance(auth, dict) else None
+    session = find_session_by_token(token) if isinstance(token, str) else None
+    if session is None:
+        return False
+    join_room(get_session_room(session.id))
+    return True
+
+
+def notify_users(user_ids: Collection[int]) -> None:
+    """Emit to the sessions that are valid now, so that a revoked one receives nothing."""
+    statement = select(DeviceSession.id).where(is_in_array(DeviceSession.user_id, user_ids))
+    get_gateways().live_updates.notify_sessions(db.session.scalars(statement).all())

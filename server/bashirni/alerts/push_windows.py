@@ -1,0 +1,45 @@
+"""Claims the users whose pending pushes are due."""
+
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+
+from sqlalchemy import exists, literal, select
+from sqlalchemy.dialects.postgresql import insert
+
+from bashirni.accounts.models import User
+from bashirni.alerts.models import PendingPush, PushWindow
+from bashirni.alerts.quiet_hours import is_in_quiet_hours
+from bashirni.core.database import db, is_in_array
+
+PUSH_WINDOW = timedelta(seconds=30)
+
+
+def find_due_user_ids(now: datetime, limit: int) -> Sequence[int]:
+    has_open_window = exists().where(PushWindow.user_id == User.id, PushWindow.next_push_at > now)
+    statement = select(User.id).where(
+        User.id.in_(select(PendingPush.user_id)), ~has_open_window, ~is_in_quiet_hours(now)
+    )
+    return db.session.scalars(statement.limit(limit)).all()
+
+
+def claim_users(user_ids: Sequence[int], now: datetime) -> Sequence[int]:
+    """Open a window for each of `user_ids` that no other sender has claimed, and return those."""
+    window_end = now + PUSH_WINDOW
+    windows = (
+        select(User.id, literal(window_end))
+        .where(is_in_array(User.id, user_ids))
+        # A common lock order keeps two senders from deadlocking.
+        .order_by(User.id)
+        .with_for_update(read=True, key_share=True, skip_locked=True)
+    )
+    statement = (
+        insert(PushWindow)
+        .from_select(["user_id", "next_push_at"], windows)
+        .on_conflict_do_update(
+            index_elements=[PushWindow.user_id],
+            set_={"next_push_at": window_end},
+            where=PushWindow.next_push_at <= now,
+        )
+        .returning(PushWindow.user_id)
+    )
+    return db.session.scalars(statement).all()

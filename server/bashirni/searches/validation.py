@@ -1,0 +1,53 @@
+"""Rules that span several fields of normalized criteria."""
+
+from bashirni.ads.models import Category
+from bashirni.catalog.errors import CatalogFieldErrorCode
+from bashirni.catalog.service import MODELS_BY_ID
+from bashirni.core.clock import get_max_model_year
+from bashirni.core.errors import CommonFieldErrorCode, FieldErrorCode, InvalidFieldsError
+from bashirni.core.limits import MAX_LOCATIONS_PER_SEARCH
+from bashirni.searches.criteria import SearchCriteria
+from bashirni.searches.errors import SearchFieldErrorCode
+
+CodesByField = dict[str, FieldErrorCode]
+
+FORBIDDEN_FIELDS_BY_CATEGORY = {
+    Category.PROPERTY: ("make_id", "model_id", "year_min", "year_max", "max_mileage_km"),
+    Category.CAR: ("property_type", "rooms"),
+}
+
+
+def validate_criteria(criteria: SearchCriteria, *, allow_incomplete: bool = False) -> None:
+    """Raise InvalidFieldsError, naming every field at fault."""
+    missing_fields = {} if allow_incomplete else find_missing_fields(criteria)
+    if codes_by_field := missing_fields | find_invalid_fields(criteria):
+        raise InvalidFieldsError(codes_by_field)
+
+
+def find_missing_fields(criteria: SearchCriteria) -> CodesByField:
+    codes: CodesByField = {}
+    if criteria.category is Category.PROPERTY:
+        if criteria.property_type is None:
+            codes["property_type"] = CommonFieldErrorCode.REQUIRED
+        if not criteria.area_ids and not criteria.governorate_ids:
+            codes["area_ids"] = CommonFieldErrorCode.REQUIRED
+    elif criteria == SearchCriteria(Category.CAR):
+        codes["make_id"] = SearchFieldErrorCode.CRITERION_REQUIRED
+    return codes
+
+
+def find_invalid_fields(criteria: SearchCriteria) -> CodesByField:
+    codes: CodesByField = {}
+    if len(criteria.area_ids) + len(criteria.governorate_ids) > MAX_LOCATIONS_PER_SEARCH:
+        codes["area_ids"] = SearchFieldErrorCode.TOO_MANY_LOCATIONS
+    if criteria.model_id and MODELS_BY_ID[criteria.model_id].make_id != criteria.make_id:
+        codes["model_id"] = CatalogFieldErrorCode.MODEL_NOT_OF_MAKE
+    if criteria.year_min and criteria.year_max and criteria.year_min > criteria.year_max:
+        codes["year_max"] = SearchFieldErrorCode.YEAR_RANGE_REVERSED
+    for name in ("year_min", "year_max"):
+        if (getattr(criteria, name) or 0) > get_max_model_year():
+            codes[name] = CommonFieldErrorCode.OUT_OF_RANGE
+    for name in FORBIDDEN_FIELDS_BY_CATEGORY[criteria.category]:
+        if getattr(criteria, name) is not None:
+            codes[name] = SearchFieldErrorCode.WRONG_CATEGORY
+    return codes
