@@ -6,6 +6,8 @@ from flask import Flask
 from flask_cors import CORS
 
 from bashirni import factory
+from bashirni.alerts.live_updates import attach_socket_server
+from bashirni.gateways.live_updates import SocketIoLiveUpdateGateway
 from dev import routes
 from dev.fake_sms import FakeSmsGateway
 from dev.gateways import create_fake_gateways
@@ -21,6 +23,8 @@ def create_app(settings: DevelopmentSettings | None = None) -> Flask:
         create_fake_gateways(settings.media_directory), sms=FakeSmsGateway(print_sign_in_code)
     )
     app = factory.create_app(settings, gateways)
+    live_updates = SocketIoLiveUpdateGateway(attach_socket_server(app, "threading"))
+    app.extensions["gateways"] = replace(gateways, live_updates=live_updates)
     app.register_blueprint(routes.blueprint)
     CORS(app, origins=[PREVIEW_ORIGIN_PATTERN], expose_headers=["ETag", "Retry-After"], max_age=600)
     return app

@@ -61,7 +61,9 @@ def record_outcomes(batch: PushBatch, outcomes: dict[Device, PushOutcome]) -> No
 
 
 def mark_session_completed(pending_push_ids: list[int], session_id: int) -> None:
-    session_ids = func.array_append(PendingPush.completed_session_ids, literal(session_id, BigInteger))
+    session_ids = func.array_append(
+        PendingPush.completed_session_ids, literal(session_id, BigInteger)
+    )
     db.session.execute(
         update(PendingPush)
         .where(is_in_array(PendingPush.id, pending_push_ids))

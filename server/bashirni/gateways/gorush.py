@@ -8,7 +8,7 @@ import structlog
 from pydantic import BaseModel, ValidationError
 
 from bashirni.gateways.gorush_payloads import Notification, build_notifications, split_into_batches
-from bashirni.gateways.push import PushOutcome, PushMessage
+from bashirni.gateways.push import PushMessage, PushOutcome
 
 MAX_NOTIFICATIONS_PER_REQUEST = 100
 MAX_CONCURRENT_REQUESTS = 32
@@ -96,7 +96,9 @@ def collect_failures(
             failures[entry.token] = OUTCOME_BY_ERROR.get(entry.error, PushOutcome.TRANSIENT_FAILURE)
         else:
             # The whole notification failed, which says nothing about its tokens' validity.
-            failures |= dict.fromkeys(tokens_by_id.get(entry.notif_id, []), PushOutcome.TRANSIENT_FAILURE)
+            failures |= dict.fromkeys(
+                tokens_by_id.get(entry.notif_id, []), PushOutcome.TRANSIENT_FAILURE
+            )
     if entries:
         errors = sorted({entry.error for entry in entries})
         logger.warning("push_relay_refused_tokens", token_count=len(failures), errors=errors)

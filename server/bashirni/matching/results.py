@@ -6,19 +6,17 @@ from typing import Any
 from sqlalchemy import func, select
 
 from bashirni.ads.models import Ad
-from bashirni.ads.queries import select_ads
+from bashirni.ads.queries import fetch_ad_page, select_ads
 from bashirni.ads.visibility import build_visibility_condition
 from bashirni.core.database import db
 from bashirni.core.limits import MAX_RESULT_COUNT
-from bashirni.core.pagination import Page, fetch_page
+from bashirni.core.pagination import Page
 from bashirni.matching.badges import find_new_ad_ids
 from bashirni.matching.operands import AdOperands, SearchOperands
 from bashirni.matching.rule import Comparison, Condition, MissedField, compare_search_with_ad
 from bashirni.searches.criteria import SearchCriteria
 from bashirni.searches.models import SavedSearch
 from bashirni.searches.validation import validate_criteria
-
-SORT_COLUMNS = (Ad.published_at, Ad.id)
 
 
 @dataclass(frozen=True)
@@ -48,9 +46,7 @@ def fetch_results(
     is_visible = build_visibility_condition(search.owner_id)
     is_match = is_visible & comparison.is_match
     is_near_match = is_visible & comparison.is_near_match
-    matches = fetch_page(
-        select_ads().where(is_match), SORT_COLUMNS, match_cursor, cursor_field="match_cursor"
-    )
+    matches = fetch_ad_page(select_ads().where(is_match), match_cursor, cursor_field="match_cursor")
     near_matches = fetch_near_match_page(comparison, is_near_match, near_match_cursor)
     return SearchResults(
         match_count=count_section(is_match, matches, match_cursor),
@@ -81,9 +77,7 @@ def fetch_near_match_page(
     comparison: Comparison, condition: Condition, cursor: str | None
 ) -> Page[NearMatch]:
     statement = select_ads().add_columns(comparison.missed_field, comparison.missed_by)
-    page = fetch_page(
-        statement.where(condition), SORT_COLUMNS, cursor, cursor_field="near_match_cursor"
-    )
+    page = fetch_ad_page(statement.where(condition), cursor, cursor_field="near_match_cursor")
     items = [NearMatch(ad, MissedField(field), missed_by) for ad, field, missed_by in page.items]
     return Page(items, page.next_cursor)
 

@@ -5,7 +5,7 @@ from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Index, Text, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from bashirni.accounts.models import User
-from bashirni.ads.models import Category, PropertyType
+from bashirni.ads.models import Category, PropertyType, define_range_check
 from bashirni.core import limits
 from bashirni.core.database import Base, CreationTime, PrimaryKey
 from bashirni.searches.criteria import SearchCriteria
@@ -21,16 +21,9 @@ class SavedSearch(Base):
         CheckConstraint(
             f"{LOCATION_COUNT_SQL} <= {limits.MAX_LOCATIONS_PER_SEARCH}", name="location_count"
         ),
-        CheckConstraint(
-            f"max_price BETWEEN {limits.MIN_PRICE} AND {limits.MAX_PRICE}", name="price_range"
-        ),
-        CheckConstraint(
-            f"rooms BETWEEN {limits.MIN_ROOMS} AND {limits.MAX_ROOMS}", name="rooms_range"
-        ),
-        CheckConstraint(
-            f"max_mileage_km BETWEEN {limits.MIN_MILEAGE_KM} AND {limits.MAX_MILEAGE_KM}",
-            name="mileage_range",
-        ),
+        define_range_check("max_price", limits.MIN_PRICE, limits.MAX_PRICE),
+        define_range_check("rooms", limits.MIN_ROOMS, limits.MAX_ROOMS),
+        define_range_check("max_mileage_km", limits.MIN_MILEAGE_KM, limits.MAX_MILEAGE_KM),
         CheckConstraint(
             f"year_min <= year_max AND least(year_min, year_max) >= {limits.MIN_YEAR}",
             name="year_range",
