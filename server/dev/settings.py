@@ -24,7 +24,5 @@ class DevelopmentSettings(Settings):
     code_requests_per_address_per_hour: int = LIFTED_QUOTA
     code_resend_interval_sec: int = 0
 
-    socket_allowed_origins: list[str] = ["*"]  # noqa: RUF012
-
     port: int = 8000
     seed_demo_data: bool = True

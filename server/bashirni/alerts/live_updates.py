@@ -1,7 +1,7 @@
 """The Socket.IO server. Each connection joins the room of its session and only receives."""
 
 from collections.abc import Collection
-from typing import Literal
+from typing import Any, Literal
 
 import socketio
 from flask import Flask
@@ -23,19 +23,18 @@ def attach_socket_server(app: Flask, async_mode: Literal["threading", "gevent"])
     """Make `app` accept WebSocket connections at /socket.io, and return their server."""
     settings: Settings = app.extensions["settings"]
     queue_url = settings.socket_message_queue_url
-    origins = settings.socket_allowed_origins
-    extension = SocketIO(
-        app,
-        async_mode=async_mode,
-        client_manager=socketio.RedisManager(queue_url) if queue_url else None,
+    server_options: dict[str, Any] = {
+        "async_mode": async_mode,
+        "client_manager": socketio.RedisManager(queue_url) if queue_url else None,
         # Without long polling, the socket processes need no sticky sessions.
-        transports=["websocket"],
-        # None allows the API's own origin, whereas an empty list disables the check.
-        cors_allowed_origins=origins or None,
-        max_http_buffer_size=MAX_MESSAGE_SIZE_BYTES,
-    )
+        "transports": ["websocket"],
+        # The credential is a token in the handshake, not a cookie, so another origin gains nothing.
+        "cors_allowed_origins": "*",
+        "max_http_buffer_size": MAX_MESSAGE_SIZE_BYTES,
+    }
+    extension = SocketIO(app, **server_options)
     extension.on_event("connect", authenticate_connection)
-    return extension.server
+    return app.extensions["socketio"].server
 
 
 def authenticate_connection(auth: object = None) -> bool:

@@ -72,7 +72,7 @@ def load_pending_ads(user_ids: Sequence[int]) -> dict[int, list[PendingAd]]:
     )
     pending_ads_by_user_id = defaultdict(list)
     for user_id, *values in db.session.execute(statement):
-        pending_ads_by_user_id[user_id].append(PendingAd(*values))
+        pending_ads_by_user_id[user_id].append(PendingAd._make(values))
     return pending_ads_by_user_id
 
 

@@ -39,8 +39,6 @@ class Settings(BaseSettings):
     # Words and phrases that no description may contain, in any common Arabic spelling.
     prohibited_terms: list[str] = ["مخدرات", "خمور", "دعارة", "قمار", "سلاح ناري", "إقامات للبيع"]
 
-    # Browser origins that may open a Socket.IO connection, besides the API's own.
-    socket_allowed_origins: list[str] = []
     # The Redis URL through which processes exchange live updates. None within one process.
     socket_message_queue_url: str | None = Field(default=None, repr=False)
 

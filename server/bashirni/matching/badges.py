@@ -31,7 +31,7 @@ def find_new_ad_ids(owner_id: int, search_ids: Sequence[int]) -> dict[int, list[
         .scalar_subquery()
     )
     statement = select(SavedSearch.id, func.array(new_ad_ids)).where(SavedSearch.id.in_(search_ids))
-    return {search_id: ad_ids for search_id, ad_ids in db.session.execute(statement)}
+    return dict(db.session.execute(statement).all())
 
 
 def attach_new_counts(owner_id: int, searches: Sequence[SavedSearch]) -> list[dict[str, Any]]:

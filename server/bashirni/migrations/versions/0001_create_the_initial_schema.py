@@ -270,6 +270,121 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_device_session_user_id"), "device_session", ["user_id"], unique=False)
     op.create_table(
+        "push_window",
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("next_push_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["user_account.id"],
+            name=op.f("fk_push_window_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_push_window")),
+    )
+    op.create_table(
+        "saved_search",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("owner_id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum("property", "car", name="category", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "property_type",
+            sa.Enum(
+                "apartment", "house", "floor", name="propertytype", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("area_ids", sa.ARRAY(sa.Text(), as_tuple=True), nullable=False),
+        sa.Column("governorate_ids", sa.ARRAY(sa.Text(), as_tuple=True), nullable=False),
+        sa.Column("near_governorate_ids", sa.ARRAY(sa.Text(), as_tuple=True), nullable=False),
+        sa.Column("rooms", sa.Integer(), nullable=True),
+        sa.Column("max_price", sa.Integer(), nullable=True),
+        sa.Column("make_id", sa.Text(), nullable=True),
+        sa.Column("model_id", sa.Text(), nullable=True),
+        sa.Column("year_min", sa.Integer(), nullable=True),
+        sa.Column("year_max", sa.Integer(), nullable=True),
+        sa.Column("max_mileage_km", sa.Integer(), nullable=True),
+        sa.Column("alerts_on", sa.Boolean(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column(
+            "criteria_changed_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column(
+            "last_opened_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "(category = 'property' AND property_type IS NOT NULL AND cardinality(area_ids) + cardinality(governorate_ids) > 0 AND num_nonnulls(make_id, year_min, year_max, max_mileage_km) = 0) OR (category = 'car' AND num_nonnulls(property_type, rooms) = 0)",
+            name=op.f("ck_saved_search_category_fields"),
+        ),
+        sa.CheckConstraint(
+            "cardinality(area_ids) + cardinality(governorate_ids) <= 5",
+            name=op.f("ck_saved_search_location_count"),
+        ),
+        sa.CheckConstraint(
+            "max_mileage_km BETWEEN 0 AND 2000000",
+            name=op.f("ck_saved_search_max_mileage_km_range"),
+        ),
+        sa.CheckConstraint(
+            "max_price BETWEEN 1 AND 9999999", name=op.f("ck_saved_search_max_price_range")
+        ),
+        sa.CheckConstraint(
+            "model_id IS NULL OR make_id IS NOT NULL", name=op.f("ck_saved_search_model_has_make")
+        ),
+        sa.CheckConstraint("rooms BETWEEN 0 AND 10", name=op.f("ck_saved_search_rooms_range")),
+        sa.CheckConstraint(
+            "year_min <= year_max AND least(year_min, year_max) >= 1980",
+            name=op.f("ck_saved_search_year_range"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"],
+            ["user_account.id"],
+            name=op.f("fk_saved_search_owner_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_search")),
+    )
+    op.create_index(
+        "ix_saved_search_criteria",
+        "saved_search",
+        [
+            "category",
+            sa.literal_column("coalesce(property_type, '')"),
+            sa.literal_column("coalesce(make_id, '')"),
+            sa.literal_column("coalesce(model_id, '')"),
+            sa.literal_column("coalesce(rooms, -1)"),
+            sa.literal_column("coalesce(max_price, 9999999)"),
+        ],
+        unique=False,
+        postgresql_include=[
+            "property_type",
+            "area_ids",
+            "governorate_ids",
+            "rooms",
+            "max_price",
+            "make_id",
+            "model_id",
+            "year_min",
+            "year_max",
+            "max_mileage_km",
+            "near_governorate_ids",
+        ],
+    )
+    op.create_index(op.f("ix_saved_search_owner_id"), "saved_search", ["owner_id"], unique=False)
+    op.create_table(
         "user_block",
         sa.Column("blocker_id", sa.BigInteger(), nullable=False),
         sa.Column("blocked_id", sa.BigInteger(), nullable=False),
@@ -330,6 +445,28 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_ad_view_user_id"), "ad_view", ["user_id"], unique=False)
     op.create_table(
+        "alert",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("ad_id", sa.BigInteger(), nullable=False),
+        sa.Column("is_read", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["ad_id"], ["ad.id"], name=op.f("fk_alert_ad_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["user_account.id"], name=op.f("fk_alert_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alert")),
+    )
+    op.create_index(op.f("ix_alert_ad_id"), "alert", ["ad_id"], unique=False)
+    op.create_index(op.f("ix_alert_user_id_id"), "alert", ["user_id", "id"], unique=False)
+    op.create_table(
         "favourite",
         sa.Column("ad_id", sa.BigInteger(), nullable=False),
         sa.Column("user_id", sa.BigInteger(), nullable=False),
@@ -367,6 +504,34 @@ def upgrade() -> None:
             ["ad_id"], ["ad.id"], name=op.f("fk_match_job_ad_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("ad_id", name=op.f("pk_match_job")),
+    )
+    op.create_table(
+        "match_record",
+        sa.Column("ad_id", sa.BigInteger(), nullable=False),
+        sa.Column("search_id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["ad_id"], ["ad.id"], name=op.f("fk_match_record_ad_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["search_id"],
+            ["saved_search.id"],
+            name=op.f("fk_match_record_search_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("ad_id", "search_id", name=op.f("pk_match_record")),
+    )
+    op.create_index(
+        op.f("ix_match_record_search_id_created_at"),
+        "match_record",
+        ["search_id", "created_at"],
+        unique=False,
+        postgresql_include=["ad_id"],
     )
     op.create_table(
         "media",
@@ -423,9 +588,38 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("transcode_due_at IS NOT NULL"),
     )
+    op.create_table(
+        "pending_push",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("ad_id", sa.BigInteger(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column(
+            "completed_session_ids", sa.ARRAY(sa.BigInteger()), server_default="{}", nullable=False
+        ),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["ad_id"], ["ad.id"], name=op.f("fk_pending_push_ad_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["user_account.id"],
+            name=op.f("fk_pending_push_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_push")),
+    )
+    op.create_index(op.f("ix_pending_push_user_id"), "pending_push", ["user_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_pending_push_user_id"), table_name="pending_push")
+    op.drop_table("pending_push")
     op.drop_index(
         op.f("ix_media_transcode_due_at"),
         table_name="media",
@@ -438,15 +632,44 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_media_ad_id"), table_name="media")
     op.drop_table("media")
+    op.drop_index(
+        op.f("ix_match_record_search_id_created_at"),
+        table_name="match_record",
+        postgresql_include=["ad_id"],
+    )
+    op.drop_table("match_record")
     op.drop_table("match_job")
     op.drop_index(op.f("ix_favourite_user_id_created_at_ad_id"), table_name="favourite")
     op.drop_table("favourite")
+    op.drop_index(op.f("ix_alert_user_id_id"), table_name="alert")
+    op.drop_index(op.f("ix_alert_ad_id"), table_name="alert")
+    op.drop_table("alert")
     op.drop_index(op.f("ix_ad_view_user_id"), table_name="ad_view")
     op.drop_table("ad_view")
     op.drop_index(op.f("ix_ad_contact_user_id"), table_name="ad_contact")
     op.drop_table("ad_contact")
     op.drop_index(op.f("ix_user_block_blocked_id"), table_name="user_block")
     op.drop_table("user_block")
+    op.drop_index(op.f("ix_saved_search_owner_id"), table_name="saved_search")
+    op.drop_index(
+        "ix_saved_search_criteria",
+        table_name="saved_search",
+        postgresql_include=[
+            "property_type",
+            "area_ids",
+            "governorate_ids",
+            "rooms",
+            "max_price",
+            "make_id",
+            "model_id",
+            "year_min",
+            "year_max",
+            "max_mileage_km",
+            "near_governorate_ids",
+        ],
+    )
+    op.drop_table("saved_search")
+    op.drop_table("push_window")
     op.drop_index(op.f("ix_device_session_user_id"), table_name="device_session")
     op.drop_table("device_session")
     op.drop_index(
