@@ -10,6 +10,7 @@ from bashirni.core.errors import CommonFieldErrorCode
 
 # Eighteen digits always fit a bigint.
 ID_PATTERN = "[1-9][0-9]{0,17}"
+MAX_ID = 10**18 - 1
 NUL_OR_SURROGATE_PATTERN = re.compile("[\x00\ud800-\udfff]")
 
 
