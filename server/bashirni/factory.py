@@ -4,7 +4,7 @@ Every module of a domain package is imported, which registers its models, tasks 
 Four kinds of module also export something, by convention:
 
     routes.py, *_routes.py   `blueprint`; a plain Flask one stays out of openapi.json
-    tasks.py                 `PERIODIC_TASKS` (optional), an interval for each task name
+    tasks.py                 optionally `PERIODIC_TASKS` and `TASK_QUEUES`, keyed by task name
     commands.py              `command_group`, for the `flask` command
     extension.py             `init_app(app)`
 """
@@ -20,7 +20,7 @@ from bashirni.core.database import init_database
 from bashirni.core.error_handlers import register_error_handlers
 from bashirni.core.logs import register_request_logging
 from bashirni.core.settings import Settings
-from bashirni.core.task_queue import create_celery, schedule_periodic_tasks
+from bashirni.core.task_queue import create_celery, route_tasks, schedule_periodic_tasks
 from bashirni.gateways.container import Gateways
 
 DOMAIN_NAMES = (
@@ -66,6 +66,7 @@ def register_domain(app: Flask, package_name: str) -> None:
             (app.extensions["api"] if is_api else app).register_blueprint(module.blueprint)
         elif module_name == "tasks":
             schedule_periodic_tasks(app.extensions["celery"], getattr(module, "PERIODIC_TASKS", {}))
+            route_tasks(app.extensions["celery"], getattr(module, "TASK_QUEUES", {}))
         elif module_name == "commands":
             app.cli.add_command(module.command_group)
         elif module_name == "extension":

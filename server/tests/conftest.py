@@ -1,4 +1,5 @@
 import uuid
+from datetime import UTC, datetime
 
 import flask_migrate
 import psycopg
@@ -7,6 +8,7 @@ from sqlalchemy import text
 
 from bashirni.accounts.sessions import create_session_token
 from bashirni.core.database import Base, db
+from bashirni.core.logs import route_structlog_to_logging
 from bashirni.core.settings import Settings
 from bashirni.factory import create_app
 from dev.database import (
@@ -48,6 +50,7 @@ def base_settings(database_url, tmp_path_factory):
 
 @pytest.fixture(scope="session")
 def migrated_app(base_settings):
+    route_structlog_to_logging()
     app = create_app(base_settings, create_fake_gateways(base_settings.media_directory))
     app.test_client_class = ApiClient
     with app.app_context():
@@ -71,6 +74,32 @@ def app(migrated_app, base_settings, tmp_path):
         db.session.execute(text(";".join(f'DELETE FROM "{table.name}"' for table in tables)))
         db.session.commit()
     TaskRunner(migrated_app.extensions["celery"]).discard_queued()
+
+
+@pytest.fixture
+def create_other_app(app, gateways):
+    """Returns a function that builds a second app, for settings that are read at start-up."""
+    other_apps = []
+
+    def create_app_with_overrides(**overrides):
+        other_app = create_app(app.extensions["settings"].model_copy(update=overrides), gateways)
+        other_app.test_client_class = ApiClient
+        other_apps.append(other_app)
+        return other_app
+
+    yield create_app_with_overrides
+    for other_app in other_apps:
+        with other_app.app_context():
+            db.engine.dispose()
+    app.extensions["celery"].set_current()
+    app.extensions["celery"].set_default()
+
+
+@pytest.fixture
+def clock(time_machine):
+    """Stops the time. `clock.shift(seconds or a timedelta)` moves it."""
+    time_machine.move_to(datetime.now(UTC).replace(microsecond=0), tick=False)
+    return time_machine
 
 
 @pytest.fixture

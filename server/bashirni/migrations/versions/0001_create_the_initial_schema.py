@@ -270,6 +270,44 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_device_session_user_id"), "device_session", ["user_id"], unique=False)
     op.create_table(
+        "moderation_action",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "dismiss_report",
+                "remove_ad",
+                "ban",
+                "unban",
+                name="actionkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("operator_name", sa.Text(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=True),
+        sa.Column("ad_number", sa.BigInteger(), nullable=True),
+        sa.Column("report_number", sa.BigInteger(), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["user_account.id"],
+            name=op.f("fk_moderation_action_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_action")),
+    )
+    op.create_index(
+        op.f("ix_moderation_action_user_id"), "moderation_action", ["user_id"], unique=False
+    )
+    op.create_table(
         "push_window",
         sa.Column("user_id", sa.BigInteger(), nullable=False),
         sa.Column("next_push_at", sa.DateTime(timezone=True), nullable=False),
@@ -615,9 +653,72 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_push")),
     )
     op.create_index(op.f("ix_pending_push_user_id"), "pending_push", ["user_id"], unique=False)
+    op.create_table(
+        "report",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("reporter_id", sa.BigInteger(), nullable=False),
+        sa.Column("advertiser_id", sa.BigInteger(), nullable=False),
+        sa.Column("ad_id", sa.BigInteger(), nullable=True),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "unavailable",
+                "fraud",
+                "wrong_information",
+                "offensive",
+                "duplicate",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.String(length=500), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["ad_id"], ["ad.id"], name=op.f("fk_report_ad_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["advertiser_id"],
+            ["user_account.id"],
+            name=op.f("fk_report_advertiser_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"],
+            ["user_account.id"],
+            name=op.f("fk_report_reporter_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_report")),
+    )
+    op.create_index(op.f("ix_report_ad_id"), "report", ["ad_id"], unique=False)
+    op.create_index(op.f("ix_report_advertiser_id"), "report", ["advertiser_id"], unique=False)
+    op.create_index(
+        op.f("ix_report_id"),
+        "report",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_index(op.f("ix_report_reporter_id"), "report", ["reporter_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_report_reporter_id"), table_name="report")
+    op.drop_index(
+        op.f("ix_report_id"), table_name="report", postgresql_where=sa.text("resolved_at IS NULL")
+    )
+    op.drop_index(op.f("ix_report_advertiser_id"), table_name="report")
+    op.drop_index(op.f("ix_report_ad_id"), table_name="report")
+    op.drop_table("report")
     op.drop_index(op.f("ix_pending_push_user_id"), table_name="pending_push")
     op.drop_table("pending_push")
     op.drop_index(
@@ -670,6 +771,8 @@ def downgrade() -> None:
     )
     op.drop_table("saved_search")
     op.drop_table("push_window")
+    op.drop_index(op.f("ix_moderation_action_user_id"), table_name="moderation_action")
+    op.drop_table("moderation_action")
     op.drop_index(op.f("ix_device_session_user_id"), table_name="device_session")
     op.drop_table("device_session")
     op.drop_index(

@@ -1,0 +1,7 @@
+"""Live updates: `gunicorn -k gevent --worker-connections 4000 bashirni.sockets:app`."""
+
+from bashirni.alerts.live_updates import attach_socket_server
+from bashirni.production import create_production_app
+
+app = create_production_app()
+attach_socket_server(app, "gevent")
