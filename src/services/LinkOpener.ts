@@ -1,0 +1,8 @@
+export interface LinkOpener {
+  /** Opens `url` in the app that handles it, or in the browser when none does. */
+  openExternalUrl(url: string): Promise<void>;
+  /** Opens `url` in a browser sheet inside the app. */
+  openWebPage(url: string): Promise<void>;
+  openSystemSettings(): Promise<void>;
+  shareText(message: string): Promise<void>;
+}

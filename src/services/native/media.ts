@@ -1,0 +1,3 @@
+import type { MediaServices } from '../MediaServices';
+
+export const nativeMediaServices: MediaServices = {};
