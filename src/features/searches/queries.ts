@@ -1,0 +1,3 @@
+export function useTotalNewCount(): number {
+  return 0;
+}

@@ -1,0 +1,43 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { QueryProvider } from '@/api/QueryProvider';
+import { AlertListeners } from '@/features/alerts/AlertListeners';
+import { SessionProvider } from '@/features/session';
+import { fontAssets, ThemeProvider } from '@/theme';
+import { ToastProvider } from '@/ui';
+
+export function RootLayout() {
+  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
+  const isReady = areFontsLoaded || fontError !== null;
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+  if (!isReady) return null;
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <KeyboardProvider>
+        <ThemeProvider>
+          <QueryProvider>
+            <SessionProvider>
+              <ToastProvider>
+                <BottomSheetModalProvider>
+                  {/* No screen is a native modal: on iOS it would cover sheets and toasts. */}
+                  <Stack screenOptions={{ headerShown: false }} />
+                  <AlertListeners />
+                </BottomSheetModalProvider>
+              </ToastProvider>
+            </SessionProvider>
+          </QueryProvider>
+        </ThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
