@@ -1,0 +1,3 @@
+import type { MediaServices } from '@/services/MediaServices';
+
+export const fakeMediaServices: MediaServices = {};

@@ -1,0 +1,3 @@
+import { startServerModule } from './server-process.mjs';
+
+startServerModule(process.argv[2]);

@@ -1,0 +1,5 @@
+import type { MediaServices } from '@/services/MediaServices';
+
+export function createFakeMediaServices(): MediaServices {
+  return {};
+}
