@@ -1,23 +1,23 @@
 :root {
   --brand: #0b7a66;
   --accent: #0b7a66;
-  --accent-surface: #e7f4f0;
-  --page: #f2f4f3;
+  --accent-surface: #e3f4ef;
+  --page: #f1f2f6;
   --card: #ffffff;
-  --line: #e4e8e6;
-  --text: #14201d;
-  --muted: #586561;
+  --line: #e3e5ea;
+  --text: #171717;
+  --muted: #646973;
 }
 
 @media (prefers-color-scheme: dark) {
   :root {
-    --accent: #5ad1b7;
-    --accent-surface: #15342d;
-    --page: #0d1312;
-    --card: #18211f;
-    --line: #293532;
-    --text: #eef3f1;
-    --muted: #a0aeaa;
+    --accent: #45d6b5;
+    --accent-surface: #10332c;
+    --page: #0a0a0a;
+    --card: #171717;
+    --line: #2b2b2b;
+    --text: #fafafa;
+    --muted: #9c9c9c;
   }
 }
 
