@@ -1,0 +1,59 @@
+"""Splits text into normalized words that remember their position."""
+
+import re
+import unicodedata
+from dataclasses import dataclass
+from functools import cache
+
+MARKS = "\u064b-\u065f\u0670\u0640\u200b-\u200f\u202a-\u202e\u2066-\u2069"
+WORD_PATTERN = re.compile(
+    rf"""
+    \d+(?:[,٬،]\d{{3}}(?!\d))*(?:[.٫]\d+)?  # a number, with separators
+    | د\.ك | k\.d                           # abbreviations of the dinar
+    | [^\W\d_](?:[^\W\d_]|[{MARKS}])*       # letters, with diacritics
+    | (?<![^\W\d])[-–](?![^\W\d])          # a dash, but not the hyphen of "X-Trail"
+    | [,،;؛.!?؟/+$]
+    """,
+    re.VERBOSE | re.IGNORECASE,
+)
+EQUIVALENT_LETTERS = str.maketrans("ٱةىیکچگڤظ٫,٬", "اهييكجقفض.،،", "ـء")
+LATIN_ARTICLES = {"al", "el"}
+
+
+@dataclass(frozen=True)
+class Word:
+    key: str
+    start: int
+    end: int
+
+    @property
+    def is_number(self) -> bool:
+        return self.key.replace(".", "", 1).isdecimal()
+
+
+def split_words(text: str) -> list[Word]:
+    words = (
+        Word(_normalize_word(match[0]), *match.span()) for match in WORD_PATTERN.finditer(text)
+    )
+    return [word for word in words if word.key and word.key not in LATIN_ARTICLES]
+
+
+def join_keys(words: list[Word]) -> str:
+    """Join `words` without spaces, so that لاند كروزر equals لاندكروزر. Numbers stay apart."""
+    return "".join(f"{word.key} " if word.is_number else word.key for word in words)
+
+
+@cache
+def build_phrase_key(phrase: str) -> str:
+    return join_keys(split_words(phrase))
+
+
+def _normalize_word(word: str) -> str:
+    # Decomposition separates a hamza from its letter, like any other mark.
+    characters = unicodedata.normalize("NFKD", word).casefold().translate(EQUIVALENT_LETTERS)
+    key = "".join(
+        str(unicodedata.decimal(character, character))
+        for character in characters
+        if unicodedata.category(character) not in {"Mn", "Cf"}
+    )
+    return key.replace("،", "") if key[:1].isdecimal() else key.replace(".", "") or key
