@@ -7,6 +7,7 @@ from bashirni.ads import summary
 from bashirni.ads.models import Ad, Category
 from bashirni.ads.schemas import AdSchema
 from bashirni.catalog.service import GOVERNORATES_BY_ID
+from bashirni.core.settings import get_settings
 from bashirni.sharing.preview_image import PREVIEW_SIZE
 
 APP_URL = "bashirni://"
@@ -25,11 +26,18 @@ def render_ad_page(ad: Ad) -> str:
         advertiser_kind=format_advertiser_kind(ad),
         preview_size=PREVIEW_SIZE,
         app_url=f"{APP_URL}ads/{ad.id}",
+        store_urls=get_store_urls(),
     )
 
 
 def render_unavailable_page() -> str:
-    return render_template("sharing/unavailable.html", app_url=APP_URL)
+    return render_template("sharing/unavailable.html", app_url=APP_URL, store_urls=get_store_urls())
+
+
+def get_store_urls() -> dict[str, str]:
+    settings = get_settings()
+    urls = {"App Store": settings.app_store_url, "Google Play": settings.play_store_url}
+    return {store_name: url for store_name, url in urls.items() if url}
 
 
 def format_location(ad: Ad) -> str:

@@ -34,6 +34,15 @@ def test_page_shows_the_photo_and_price_and_links_to_the_app(client):
     assert f'href="bashirni://ads/{ad.id}"' in page
 
 
+def test_page_offers_only_the_configured_stores(client, override_settings):
+    override_settings(app_store_url="https://store.example/bashirni")
+
+    page = client.get(f"/a/{create_car_ad().id}").text
+
+    assert '<a href="https://store.example/bashirni">App Store</a>' in page
+    assert "Google Play" not in page
+
+
 def test_user_text_is_escaped(client):
     markup = '"><script>x</script>'
     ad = create_car_ad(create_user(display_name=markup), description=markup)

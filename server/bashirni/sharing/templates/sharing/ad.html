@@ -56,6 +56,4 @@
 <p class="muted note">لا تدفع عربوناً قبل المعاينة.</p>
 {% endblock %}
 
-{% block action %}
-<a href="{{ app_url }}">افتح التطبيق للتواصل مع المعلن</a>
-{% endblock %}
+{% block action %}افتح التطبيق للتواصل مع المعلن{% endblock %}

@@ -16,15 +16,21 @@
   </head>
   <body>
     <header>
-      <span class="logo" aria-hidden="true">
-        <svg viewBox="0 0 24 24">
-          <path d="M6 16v-5a6 6 0 0 1 12 0v5l1.5 2h-15zM10 21h4" />
-        </svg>
-      </span>
+      {% include "sharing/logo.svg" %}
       <strong>بشّرني</strong>
       <span class="muted">إيجارات وسيارات الكويت</span>
     </header>
     <main>{% block content %}{% endblock %}</main>
-    <footer>{% block action %}{% endblock %}</footer>
+    <footer>
+      <a class="button" href="{{ app_url }}">{% block action %}{% endblock %}</a>
+      {% if store_urls %}
+      <p class="muted stores">
+        ما عندك التطبيق؟
+        {% for store_name, url in store_urls.items() %}
+        <a href="{{ url }}">{{ store_name }}</a>
+        {% endfor %}
+      </p>
+      {% endif %}
+    </footer>
   </body>
 </html>

@@ -53,19 +53,10 @@ header strong {
 }
 
 .logo {
-  display: flex;
-  padding: 0.4rem;
+  width: 2.4rem;
+  padding: 0.3rem;
   border-radius: 0.7rem;
   background: var(--brand);
-}
-
-.logo svg {
-  width: 1.4rem;
-  fill: none;
-  stroke: #ffffff;
-  stroke-width: 2;
-  stroke-linecap: round;
-  stroke-linejoin: round;
 }
 
 main {
@@ -201,7 +192,7 @@ footer {
   background: var(--page);
 }
 
-footer a {
+.button {
   display: block;
   padding: 0.8rem;
   border-radius: 1rem;
@@ -212,6 +203,17 @@ footer a {
   text-decoration: none;
 }
 
-footer a:active {
+a:active {
   opacity: 0.8;
+}
+
+.stores {
+  text-align: center;
+}
+
+.stores a {
+  display: inline-block;
+  padding: 0.65rem 0.5rem;
+  color: var(--accent);
+  font-weight: 600;
 }

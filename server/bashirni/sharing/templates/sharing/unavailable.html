@@ -12,6 +12,4 @@
 </section>
 {% endblock %}
 
-{% block action %}
-<a href="{{ app_url }}">تصفّح الإعلانات في التطبيق</a>
-{% endblock %}
+{% block action %}تصفّح الإعلانات في التطبيق{% endblock %}
