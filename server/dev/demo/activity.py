@@ -10,11 +10,15 @@ from bashirni.ads.activity_models import AdContact, AdView
 from bashirni.ads.models import Ad
 from bashirni.core.clock import KUWAIT_TIME_ZONE, get_kuwait_date
 from bashirni.core.database import db
+from bashirni.favourites.models import Favourite
 
 RANDOM_SEED = 965
 VIEW_HISTORY_DAYS = 10
 DAILY_VIEW_COUNT_RANGE = (2, 14)
 VIEWS_PER_CONTACT = 9
+FAVOURITE_AD_INDEXES = (-3, -6, -12, -21)
+# The first favourite was saved at a higher price, so the list shows a price drop.
+PRICE_DROP_PERCENT = 5
 
 
 def create_activity(ads: list[Ad], users: list[User]) -> None:
@@ -38,3 +42,12 @@ def generate_view_rows(ad: Ad, random: Random) -> list[dict[str, object]]:
         for days_ago in range(min(age_days + 1, VIEW_HISTORY_DAYS))
         for index in range(random.randint(*DAILY_VIEW_COUNT_RANGE))
     ]
+
+
+def create_favourites(user: User, ads: list[Ad]) -> None:
+    favourites = [
+        Favourite(user_id=user.id, ad_id=ads[index].id, saved_price=ads[index].price)
+        for index in FAVOURITE_AD_INDEXES
+    ]
+    favourites[0].saved_price += favourites[0].saved_price * PRICE_DROP_PERCENT // 100
+    db.session.add_all(favourites)

@@ -7,6 +7,7 @@ from typing import Literal
 from pydantic import BaseModel
 
 from bashirni.ads.models import AdState, Category, PropertyType
+from bashirni.core.text import convert_to_camel_case
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 
@@ -32,6 +33,14 @@ class AdRecord(BaseModel, frozen=True, extra="forbid"):
 
     def dump_ad_columns(self) -> dict[str, object]:
         return self.model_dump(exclude={"owner_phone", "age_minutes", "media", "cover"})
+
+    def dump_request_body(self) -> dict[str, object]:
+        """Return the body of `POST /ads`."""
+        return {
+            convert_to_camel_case(name): value
+            for name, value in self.dump_ad_columns().items()
+            if name != "state" and value is not None
+        }
 
 
 def load_ad_records() -> list[AdRecord]:
