@@ -1,0 +1,2 @@
+export { PushPermissionNotice } from './PushPermissionNotice';
+export { usePushPermission, usePushTokenRegistration, useRequestPushPermission } from './queries';
