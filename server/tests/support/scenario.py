@@ -1,0 +1,52 @@
+"""Two users who have used every feature, each on the other's ad. It fills every user table."""
+
+from dataclasses import dataclass
+
+from bashirni.ads.models import AdState
+from tests.ads.builders import PROPERTY_BODY, create_media, create_property_ad
+from tests.media.builders import encode_photo, start_upload, upload_media
+from tests.support.client import ApiClient
+
+SEARCH_BODY = {"category": "property", "propertyType": "apartment", "areaIds": ["salmiya"]}
+
+
+@dataclass
+class Participant:
+    client: ApiClient
+    phone: str
+    search_id: str
+    ad_id: str
+    draft_id: str
+    # The cover of the active ad, and an upload to the draft that was never sent.
+    media: dict
+    upload: dict
+
+
+def create_participants(sign_in):
+    """Their ads match each other's search. The match jobs are left queued."""
+    participants = [create_participant(sign_in()) for _ in range(2)]
+    for participant, other in (participants, reversed(participants)):
+        use_ad(participant.client, other.ad_id)
+    return participants
+
+
+def create_participant(client):
+    client.put("/me/push-token", json={"token": f"token-{client.user_id}", "platform": "ios"})
+    search_id = client.post("/searches", json=SEARCH_BODY).json["id"]
+    ad_id = client.post("/ads", json=PROPERTY_BODY).json["id"]
+    media = upload_media(client, ad_id, encode_photo()).json
+    create_media(ad_id)
+    client.post(f"/ads/{ad_id}/publish")
+    draft_id = str(create_property_ad(client.user, state=AdState.DRAFT).id)
+    upload = start_upload(client, draft_id, size_bytes=len(encode_photo())).json
+    return Participant(client, client.user.phone, search_id, ad_id, draft_id, media, upload)
+
+
+def use_ad(client, ad_id):
+    responses = [
+        client.post(f"/ads/{ad_id}/view"),
+        client.post(f"/ads/{ad_id}/whatsapp"),
+        client.put(f"/me/favourites/{ad_id}"),
+        client.post("/reports", json={"adId": ad_id, "reason": "other"}),
+    ]
+    assert [response.status_code for response in responses] == [204, 200, 204, 204]
