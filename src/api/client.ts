@@ -30,7 +30,7 @@ export function configureApiClient(settings: ApiSettings): () => void {
     // A late 401 for an earlier session's token must not end the current session.
     const isCurrentSessionRejected =
       isAxiosError(error) &&
-      error.response?.status === 401 &&
+      error.response?.data?.code === 'unauthenticated' &&
       getAuthorization() !== null &&
       error.config?.headers.get('Authorization') === getAuthorization();
     if (isCurrentSessionRejected) settings.onSessionRevoked();
