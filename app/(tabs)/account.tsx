@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/shell/NotFoundScreen';
+export { AccountScreen as default } from '@/features/account/AccountScreen';

@@ -13,6 +13,11 @@ export function normalizeDigits(text: string): string {
 const SPACES_AND_DIRECTION_MARKS = /[\s\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const DECIMAL_NUMBER = /^(\d+|\d{1,3}(?:,\d{3})+)(?:\.(\d*))?$/;
 
+/** Gives Western digits, without the spaces and direction marks that pasted text carries. */
+export function normalizeNumberText(text: string): string {
+  return normalizeDigits(text).replace(SPACES_AND_DIRECTION_MARKS, '');
+}
+
 export interface NumberRule {
   min: number;
   max: number;
@@ -25,10 +30,7 @@ export type ParsedNumber =
 
 /** Reads an integer as people type it. Empty `text` gives a null value. */
 export function parseNumberInput(text: string, rule: NumberRule): ParsedNumber {
-  const normalizedText = normalizeDigits(text)
-    .replace(SPACES_AND_DIRECTION_MARKS, '')
-    .replace(/[٬،]/g, ',')
-    .replace(/٫/g, '.');
+  const normalizedText = normalizeNumberText(text).replace(/[٬،]/g, ',').replace(/٫/g, '.');
   if (normalizedText === '') return { value: null };
 
   const [, integerPart, fraction = ''] = DECIMAL_NUMBER.exec(normalizedText) ?? [];

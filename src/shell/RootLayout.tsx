@@ -1,7 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -12,6 +11,8 @@ import { AlertListeners } from '@/features/alerts/AlertListeners';
 import { SessionProvider } from '@/features/session';
 import { fontAssets, ThemeProvider } from '@/theme';
 import { ToastProvider } from '@/ui';
+
+import { RootStack } from './RootStack';
 
 export function RootLayout() {
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
@@ -29,8 +30,7 @@ export function RootLayout() {
             <SessionProvider>
               <ToastProvider>
                 <BottomSheetModalProvider>
-                  {/* No screen is a native modal: on iOS it would cover sheets and toasts. */}
-                  <Stack screenOptions={{ headerShown: false }} />
+                  <RootStack />
                   <AlertListeners />
                 </BottomSheetModalProvider>
               </ToastProvider>

@@ -1,4 +1,4 @@
-import { Children, Fragment, type PropsWithChildren, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from './Card';
@@ -67,7 +67,7 @@ export function ListGroup({ title, children }: PropsWithChildren<{ title?: strin
       )}
       <Card>
         {Children.toArray(children).map((row, index) => (
-          <Fragment key={index}>
+          <Fragment key={isValidElement(row) ? row.key : index}>
             {index > 0 && <View className="ms-4 h-px bg-line" />}
             {row}
           </Fragment>

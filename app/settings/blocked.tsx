@@ -1,0 +1,1 @@
+export { BlockedAdvertisersScreen as default } from '@/features/safety/BlockedAdvertisersScreen';

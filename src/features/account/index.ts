@@ -1,0 +1,3 @@
+export { ProfileFields } from './components/ProfileFields';
+export { useAppLinks } from './useAppLinks';
+export { useProfileForm } from './useProfileForm';

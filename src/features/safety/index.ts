@@ -1,0 +1,1 @@
+export { SafetyMenuButton } from './components/SafetyMenuButton';

@@ -1,0 +1,22 @@
+import { Stack } from 'expo-router';
+
+import { useIsSignedIn } from '@/features/session';
+
+/** Screens that have no guest state. They close when the session ends. */
+const ACCOUNT_ROUTE_NAMES = ['settings/profile', 'settings/blocked', 'settings/delete-account'];
+
+// No screen is a native modal: on iOS it would cover sheets and toasts.
+export function RootStack() {
+  const isSignedIn = useIsSignedIn();
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="sign-in" options={{ animation: 'slide_from_bottom' }} />
+      <Stack.Protected guard={isSignedIn}>
+        {ACCOUNT_ROUTE_NAMES.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
+      </Stack.Protected>
+    </Stack>
+  );
+}
