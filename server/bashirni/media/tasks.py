@@ -8,10 +8,11 @@ PERIODIC_TASKS = {
     "media.enqueue_due_transcodes": timedelta(minutes=5),
     "media.purge_unused_files": timedelta(minutes=10),
 }
-
-
 # A transcode takes minutes, so it must never occupy a worker that delivers alerts.
-@shared_task(name="media.transcode_video", queue="transcoding")
+TASK_QUEUES = {"media.transcode_video": "transcoding"}
+
+
+@shared_task(name="media.transcode_video")
 def transcode_video(media_id: int) -> None:
     transcoding.transcode_media(media_id)
 

@@ -1,7 +1,6 @@
 """Opens an uploaded video with a restricted parser, and measures it from its packets."""
 
 import errno
-import math
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
@@ -71,7 +70,7 @@ def open_video(source: IO[bytes]) -> Iterator[VideoInput]:
 
 def measure_video(source: IO[bytes]) -> VideoTiming:
     """Measure `source` from packet timestamps, since its header can be false."""
-    start_sec, end_sec, dts_offset = math.inf, 0.0, 0
+    duration_sec, dts_offset = 0.0, 0
     with open_video(source) as video:
         _check_sample_positions(video)
         for packet_count, packet in enumerate(video.read_packets(), start=1):
@@ -79,13 +78,13 @@ def measure_video(source: IO[bytes]) -> VideoTiming:
                 raise InvalidMediaError(
                     MediaErrorCode.MEDIA_DAMAGED, "The video has invalid packets."
                 )
-            # Packets before time zero are the pre-roll of an edit list, and are not played.
-            start_sec = min(start_sec, max(0, packet.pts) * float(packet.time_base))
-            end_sec = max(end_sec, (packet.pts + (packet.duration or 0)) * float(packet.time_base))
-            _check_duration(end_sec - start_sec)
+            # Playback starts at time zero; earlier packets are the pre-roll of an edit list.
+            end_sec = (packet.pts + (packet.duration or 0)) * float(packet.time_base)
+            duration_sec = max(duration_sec, end_sec)
+            _check_duration(duration_sec)
             if packet.stream_index == video.video_stream.index:
                 dts_offset = max(dts_offset, packet.dts - packet.pts)
-    return VideoTiming(end_sec - start_sec, dts_offset)
+    return VideoTiming(duration_sec, dts_offset)
 
 
 def decode_first_frame(video: VideoInput) -> VideoFrame:

@@ -46,8 +46,12 @@ def build_swapped_primaries_profile():
     ("orientation", "expected_size", "expected_corner"),
     [
         (1, (320, 240), "top left"),
+        (2, (320, 240), "top right"),
         (3, (320, 240), "bottom right"),
+        (4, (320, 240), "bottom left"),
+        (5, (240, 320), "top left"),
         (6, (240, 320), "top right"),
+        (7, (240, 320), "bottom right"),
         (8, (240, 320), "bottom left"),
     ],
 )
@@ -55,6 +59,13 @@ def test_photo_is_rotated_upright_once(image_format, orientation, expected_size,
     image = render_full_image(encode_photo(None, image_format, exif=build_exif(orientation)))
 
     assert (image.size, find_red_corner(image)) == (expected_size, expected_corner)
+
+
+def test_damaged_exif_tag_does_not_prevent_rotation():
+    gps_pointer, empty_gps_pointer = (struct.pack(">HHI", 0x8825, 4, count) for count in (1, 0))
+    exif = build_exif(6).replace(gps_pointer, empty_gps_pointer)
+
+    assert render_full_image(encode_photo(exif=exif)).size == (240, 320)
 
 
 def test_multi_picture_jpeg_gives_its_first_picture_upright():
