@@ -1,3 +1,4 @@
+import socket
 import uuid
 from datetime import UTC, datetime
 
@@ -77,17 +78,16 @@ def app(migrated_app, base_settings, tmp_path):
 
 
 @pytest.fixture
-def create_other_app(app, gateways):
-    """Returns a function that builds a second app, for settings that are read at start-up."""
+def track_other_app(app):
+    """Returns a function that prepares a second app for the test, and cleans up after it."""
     other_apps = []
 
-    def create_app_with_overrides(**overrides):
-        other_app = create_app(app.extensions["settings"].model_copy(update=overrides), gateways)
+    def track_app(other_app):
         other_app.test_client_class = ApiClient
         other_apps.append(other_app)
         return other_app
 
-    yield create_app_with_overrides
+    yield track_app
     for other_app in other_apps:
         with other_app.app_context():
             db.engine.dispose()
@@ -96,10 +96,33 @@ def create_other_app(app, gateways):
 
 
 @pytest.fixture
+def create_other_app(app, gateways, track_other_app):
+    """Returns a function that builds a second app, for settings that are read at start-up."""
+    return lambda **overrides: track_other_app(
+        create_app(app.extensions["settings"].model_copy(update=overrides), gateways)
+    )
+
+
+@pytest.fixture
 def clock(time_machine):
     """Stops the time. `clock.shift(seconds or a timedelta)` moves it."""
     time_machine.move_to(datetime.now(UTC).replace(microsecond=0), tick=False)
     return time_machine
+
+
+@pytest.fixture
+def closed_port():
+    """A loopback port that this test owns and that refuses connections."""
+    with socket.socket() as unconnected_socket:
+        unconnected_socket.bind(("127.0.0.1", 0))
+        yield unconnected_socket.getsockname()[1]
+
+
+@pytest.fixture
+def silent_port():
+    """A loopback port that accepts connections and never answers."""
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        yield listener.getsockname()[1]
 
 
 @pytest.fixture

@@ -1,23 +1,6 @@
-import socket
-
 import pytest
 
 from tests.accounts.sign_in_steps import get_outcome, request_code
-
-
-@pytest.fixture
-def closed_port():
-    """A loopback port that this test owns and that refuses connections."""
-    with socket.socket() as unconnected_socket:
-        unconnected_socket.bind(("127.0.0.1", 0))
-        yield unconnected_socket.getsockname()[1]
-
-
-@pytest.fixture
-def silent_port():
-    """A loopback port that accepts connections and never answers."""
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        yield listener.getsockname()[1]
 
 
 def test_health_is_200_when_the_database_answers(client):

@@ -24,15 +24,16 @@ class Participant:
 
 def create_participants(sign_in):
     """Their ads match each other's search. The match jobs are left queued."""
-    participants = [create_participant(sign_in()) for _ in range(2)]
+    clients = [sign_in(), sign_in()]
+    search_ids = [client.post("/searches", json=SEARCH_BODY).json["id"] for client in clients]
+    participants = list(map(create_participant, clients, search_ids))
     for participant, other in (participants, reversed(participants)):
         use_ad(participant.client, other.ad_id)
     return participants
 
 
-def create_participant(client):
+def create_participant(client, search_id):
     client.put("/me/push-token", json={"token": f"token-{client.user_id}", "platform": "ios"})
-    search_id = client.post("/searches", json=SEARCH_BODY).json["id"]
     ad_id = client.post("/ads", json=PROPERTY_BODY).json["id"]
     media = upload_media(client, ad_id, encode_photo()).json
     create_media(ad_id)
