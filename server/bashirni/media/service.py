@@ -4,6 +4,7 @@ Whatever changes the number of items locks the ad. Processing locks only its own
 photos of one ad are processed in parallel.
 """
 
+from contextlib import suppress
 from dataclasses import dataclass
 from http import HTTPStatus
 from typing import IO
@@ -66,7 +67,9 @@ def receive_upload(media_id: int, body: IO[bytes]) -> None:
     # A slow upload must not hold a database connection.
     db.session.close()
     storage = get_gateways().storage
-    storage.save_file(build_original_key(media), body)
+    # Deleting the item removes the directory that is being written to.
+    with suppress(FileNotFoundError):
+        storage.save_file(build_original_key(media), body)
     try:
         _get_open_upload(media_id)
     except ApiError:
@@ -89,8 +92,8 @@ def complete_upload(owner_id: int, media_id: int) -> Media:
         storage.delete_directory(build_media_prefix(media))
         db.session.commit()
         raise
-    db.session.commit()
     storage.delete_file(build_original_key(media))
+    db.session.commit()
     return media
 
 

@@ -129,6 +129,19 @@ def test_interrupted_body_leaves_no_file(owner, draft_id, list_stored_files):
     assert (response.status_code, list_stored_files()) == (400, [])
 
 
+def test_item_deleted_during_its_upload_leaves_no_file(owner, draft_id, list_stored_files):
+    upload = start_upload(owner, draft_id).json
+
+    class DeletingStream(io.BytesIO):
+        def readinto(self, buffer):
+            owner.delete(f"/media/{upload['id']}")
+            return super().readinto(buffer)
+
+    response = owner.put(upload["uploadUrl"], input_stream=DeletingStream(b"file"))
+
+    assert (response.status_code, list_stored_files()) == (404, [])
+
+
 def test_altered_upload_url_is_refused(owner, draft_id):
     url = start_upload(owner, draft_id).json["uploadUrl"]
 
