@@ -11,5 +11,3 @@ class SearchErrorCode(ErrorCode):
 class SearchFieldErrorCode(FieldErrorCode):
     CRITERION_REQUIRED = auto()
     TOO_MANY_LOCATIONS = auto()
-    WRONG_CATEGORY = auto()
-    YEAR_RANGE_REVERSED = auto()

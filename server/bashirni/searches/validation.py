@@ -1,5 +1,6 @@
 """Rules that span several fields of normalized criteria."""
 
+from bashirni.ads.errors import AdFieldErrorCode
 from bashirni.ads.models import Category
 from bashirni.catalog.errors import CatalogFieldErrorCode
 from bashirni.catalog.service import MODELS_BY_ID
@@ -43,11 +44,11 @@ def find_invalid_fields(criteria: SearchCriteria) -> CodesByField:
     if criteria.model_id and MODELS_BY_ID[criteria.model_id].make_id != criteria.make_id:
         codes["model_id"] = CatalogFieldErrorCode.MODEL_NOT_OF_MAKE
     if criteria.year_min and criteria.year_max and criteria.year_min > criteria.year_max:
-        codes["year_max"] = SearchFieldErrorCode.YEAR_RANGE_REVERSED
+        codes["year_min"] = AdFieldErrorCode.MIN_ABOVE_MAX
     for name in ("year_min", "year_max"):
         if (getattr(criteria, name) or 0) > get_max_model_year():
             codes[name] = CommonFieldErrorCode.OUT_OF_RANGE
     for name in FORBIDDEN_FIELDS_BY_CATEGORY[criteria.category]:
         if getattr(criteria, name) is not None:
-            codes[name] = SearchFieldErrorCode.WRONG_CATEGORY
+            codes[name] = AdFieldErrorCode.WRONG_CATEGORY
     return codes

@@ -1,0 +1,56 @@
+import pytest
+
+from tests.searches.builders import save_search
+
+
+@pytest.fixture
+def seeker(sign_in):
+    return sign_in()
+
+
+@pytest.fixture
+def search_url(seeker):
+    return f"/searches/{save_search(seeker)}"
+
+
+def test_patch_changes_only_the_given_fields(seeker, search_url):
+    search = seeker.get(search_url).json
+
+    assert seeker.patch(search_url, json={"maxPrice": 450}).json == search | {"maxPrice": 450}
+
+
+def test_patch_with_null_clears_a_criterion(seeker, search_url):
+    assert seeker.patch(search_url, json={"rooms": None}).json["rooms"] is None
+
+
+def test_patch_turns_alerts_off(seeker, search_url):
+    seeker.patch(search_url, json={"alertsOn": False})
+
+    assert seeker.get(search_url).json["alertsOn"] is False
+
+
+def test_patch_that_clears_the_last_location_is_refused(seeker, search_url):
+    response = seeker.patch(search_url, json={"governorateIds": None})
+
+    assert (response.status_code, response.json["fieldErrors"]) == (422, {"areaIds": ["required"]})
+
+
+def test_patch_into_a_copy_of_another_search_is_refused(seeker, search_url):
+    save_search(seeker, maxPrice=450)
+
+    response = seeker.patch(search_url, json={"maxPrice": 450})
+
+    assert (response.status_code, response.json["code"]) == (409, "duplicate_search")
+
+
+def test_deleted_search_is_not_found(seeker, search_url):
+    assert seeker.delete(search_url).status_code == 204
+    assert seeker.get(search_url).status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("method", "suffix"),
+    [("GET", ""), ("PATCH", ""), ("DELETE", ""), ("GET", "/results"), ("POST", "/open")],
+)
+def test_search_of_another_user_is_not_found(sign_in, search_url, method, suffix):
+    assert sign_in().open(search_url + suffix, method=method, json={}).status_code == 404
