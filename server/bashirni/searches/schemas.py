@@ -2,15 +2,13 @@ from typing import Any
 
 from marshmallow import fields, post_load, validate
 
+from bashirni.ads.fields import MileageKm, ModelYear, Price, RoomCount
 from bashirni.ads.models import Category, PropertyType
 from bashirni.catalog.fields import AreaId, GovernorateId, MakeId, ModelId
 from bashirni.core import limits
-from bashirni.core.fields import BoundedInteger, Choice, StrictBoolean
+from bashirni.core.fields import Choice, StrictBoolean
 from bashirni.core.schemas import RequestSchema, ResponseSchema
 from bashirni.searches.errors import SearchFieldErrorCode
-
-# The latest model year changes, so validate_criteria checks it instead of the schema.
-MAX_FOUR_DIGIT_YEAR = 9999
 
 validate_location_count = validate.Length(
     max=limits.MAX_LOCATIONS_PER_SEARCH, error=SearchFieldErrorCode.TOO_MANY_LOCATIONS
@@ -40,13 +38,13 @@ class SearchUpdateSchema(RequestSchema):
     governorate_ids = fields.List(
         GovernorateId(), allow_none=True, validate=validate_location_count
     )
-    rooms = BoundedInteger(limits.MIN_ROOMS, limits.MAX_ROOMS, allow_none=True)
-    max_price = BoundedInteger(limits.MIN_PRICE, limits.MAX_PRICE, allow_none=True)
+    rooms = RoomCount(allow_none=True)
+    max_price = Price(allow_none=True)
     make_id = MakeId(allow_none=True)
     model_id = ModelId(allow_none=True)
-    year_min = BoundedInteger(limits.MIN_YEAR, MAX_FOUR_DIGIT_YEAR, allow_none=True)
-    year_max = BoundedInteger(limits.MIN_YEAR, MAX_FOUR_DIGIT_YEAR, allow_none=True)
-    max_mileage_km = BoundedInteger(limits.MIN_MILEAGE_KM, limits.MAX_MILEAGE_KM, allow_none=True)
+    year_min = ModelYear(allow_none=True)
+    year_max = ModelYear(allow_none=True)
+    max_mileage_km = MileageKm(allow_none=True)
     alerts_on = StrictBoolean()
 
     @post_load

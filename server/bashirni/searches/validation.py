@@ -4,7 +4,6 @@ from bashirni.ads.errors import AdFieldErrorCode
 from bashirni.ads.models import Category
 from bashirni.catalog.errors import CatalogFieldErrorCode
 from bashirni.catalog.service import MODELS_BY_ID
-from bashirni.core.clock import get_max_model_year
 from bashirni.core.errors import CommonFieldErrorCode, FieldErrorCode, InvalidFieldsError
 from bashirni.core.limits import MAX_LOCATIONS_PER_SEARCH
 from bashirni.searches.criteria import SearchCriteria
@@ -45,9 +44,6 @@ def find_invalid_fields(criteria: SearchCriteria) -> CodesByField:
         codes["model_id"] = CatalogFieldErrorCode.MODEL_NOT_OF_MAKE
     if criteria.year_min and criteria.year_max and criteria.year_min > criteria.year_max:
         codes["year_min"] = AdFieldErrorCode.MIN_ABOVE_MAX
-    for name in ("year_min", "year_max"):
-        if (getattr(criteria, name) or 0) > get_max_model_year():
-            codes[name] = CommonFieldErrorCode.OUT_OF_RANGE
     for name in FORBIDDEN_FIELDS_BY_CATEGORY[criteria.category]:
         if getattr(criteria, name) is not None:
             codes[name] = AdFieldErrorCode.WRONG_CATEGORY
