@@ -153,6 +153,8 @@ def test_main_switch_off_gives_an_inbox_entry_but_no_push(
 def test_blocked_advertiser_gives_no_alert_even_after_unblocking(
     seeker, advertiser, publish_and_deliver, sweep_after, list_pushed_ad_ids
 ):
+    # Only a user who has published an ad can be blocked.
+    create_property_ad(advertiser.user)
     seeker.put(f"/me/blocks/{advertiser.user_id}")
     publish_and_deliver()
 
