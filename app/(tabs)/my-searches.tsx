@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/shell/NotFoundScreen';
+export { MySearchesScreen as default } from '@/features/searches/MySearchesScreen';

@@ -2,4 +2,4 @@ export { SimilarSearchSheet } from './components/SimilarSearchSheet';
 export type { SavedSearch, SearchCriteria } from './criteria';
 export { openSearchEditor } from './navigation';
 export { searchKeys, useSearchesQuery, useUpdateSearchMutation } from './queries';
-export { summarizeSearch } from './summary';
+export { formatSummaryDetails, summarizeSearch } from './summary';

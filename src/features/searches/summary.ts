@@ -3,12 +3,11 @@ import compact from 'lodash/compact';
 import type { Catalog } from '@/features/catalog';
 import { catalogStrings } from '@/i18n/catalog';
 import { summaryStrings } from '@/i18n/searches';
-import type { IconName } from '@/ui';
 
 import type { SearchCriteria } from './criteria';
 
 export interface SearchSummary {
-  icon: IconName;
+  icon: 'car-sport' | 'home';
   title: string;
   location: string;
   /** Price, years and mileage, where they are set. */
@@ -63,6 +62,11 @@ export function summarizeSearch(catalog: Catalog, criteria: SearchCriteria): Sea
       maxMileageKm !== null && summaryStrings.maxMileage(maxMileageKm),
     ]),
   };
+}
+
+/** The line under a search's title. A long list of locations comes last, where it may be cut. */
+export function formatSummaryDetails({ location, conditions }: SearchSummary): string {
+  return [...conditions, location].join('، ');
 }
 
 export function formatSummarySentence({ title, location, conditions }: SearchSummary): string {

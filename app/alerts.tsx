@@ -1,0 +1,1 @@
+export { AlertInboxScreen as default } from '@/features/alerts/AlertInboxScreen';

@@ -1,0 +1,1 @@
+export { EditSearchScreen as default } from '@/features/searches/EditSearchScreen';

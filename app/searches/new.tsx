@@ -1,0 +1,1 @@
+export { NewSearchScreen as default } from '@/features/searches/NewSearchScreen';

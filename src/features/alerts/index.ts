@@ -1,0 +1,2 @@
+export { AlertBell } from './components/AlertBell';
+export { AlertsOffNotice } from './components/AlertsOffNotice';

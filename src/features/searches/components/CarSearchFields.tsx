@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { CarPicker, useCatalog } from '@/features/catalog';
+import { catalogStrings } from '@/i18n/catalog';
+import { commonStrings } from '@/i18n/common';
+import { searchEditorStrings } from '@/i18n/searches';
+import { SelectField } from '@/ui';
+
+import type { SearchFormValues } from '../searchForm';
+import { formatCarChoice } from '../summary';
+import { LocationsField } from './LocationsField';
+import { SearchNumberField } from './SearchNumberField';
+
+export function CarSearchFields() {
+  const catalog = useCatalog();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { field, fieldState } = useController<SearchFormValues, 'car'>({ name: 'car' });
+
+  return (
+    <>
+      <SelectField
+        label={catalogStrings.fields.car}
+        value={formatCarChoice(catalog, field.value)}
+        placeholder={catalogStrings.allMakes}
+        icon="car-sport-outline"
+        error={fieldState.error?.message}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      <View className="flex-row gap-3">
+        <SearchNumberField
+          name="yearMin"
+          label={searchEditorStrings.yearMin}
+          placeholder={searchEditorStrings.anyYear}
+          className="flex-1"
+        />
+        <SearchNumberField
+          name="yearMax"
+          label={searchEditorStrings.yearMax}
+          placeholder={searchEditorStrings.anyYear}
+          className="flex-1"
+        />
+      </View>
+      <SearchNumberField
+        name="maxPrice"
+        label={searchEditorStrings.maxPrice}
+        placeholder={searchEditorStrings.noLimit}
+        unit={commonStrings.dinar}
+      />
+      <SearchNumberField
+        name="maxMileageKm"
+        label={searchEditorStrings.maxMileage}
+        placeholder={searchEditorStrings.noLimit}
+        unit={commonStrings.kilometre}
+      />
+      <LocationsField placeholder={catalogStrings.allLocations} />
+      <CarPicker
+        isModelRequired={false}
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+        value={field.value}
+        onChange={field.onChange}
+      />
+    </>
+  );
+}
