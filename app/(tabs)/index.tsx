@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/shell/NotFoundScreen';
+export { MarketplaceScreen as default } from '@/features/marketplace/MarketplaceScreen';

@@ -7,6 +7,7 @@ async function openInNewTab(url: string): Promise<void> {
 export const fakeLinkOpener: LinkOpener = {
   openExternalUrl: openInNewTab,
   openWebPage: openInNewTab,
+  openWhatsAppChat: openInNewTab,
   openSystemSettings: async () => window.alert('A phone opens its system settings here.'),
   shareText: async (message) => window.alert(message),
 };

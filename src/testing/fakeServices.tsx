@@ -44,6 +44,7 @@ export function createFakeServices() {
     linkOpener: {
       openExternalUrl: jest.fn(async (_url: string) => {}),
       openWebPage: jest.fn(async (_url: string) => {}),
+      openWhatsAppChat: jest.fn(async (_url: string) => {}),
       openSystemSettings: jest.fn(async () => {}),
       shareText: jest.fn(async (_message: string) => {}),
     },

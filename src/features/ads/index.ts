@@ -1,6 +1,7 @@
 export { AdCard, AdCardSkeleton } from './components/AdCard';
 export { AdPrice } from './components/AdPrice';
 export { AdRow, AdRowSkeleton } from './components/AdRow';
+export { AdvertiserIdentity } from './components/AdvertiserIdentity';
 export { AdCover, MediaImage } from './components/MediaImage';
 export { PriceGuidanceBar } from './components/PriceGuidanceBar';
 export { formatAdPrice, formatAdSummary, formatAdTitle, getAdFacts } from './format';

@@ -1,0 +1,1 @@
+export { SharedAdRedirect as default } from '@/features/ad-detail/SharedAdRedirect';

@@ -1,0 +1,42 @@
+import { useQueryClient } from '@tanstack/react-query';
+import compact from 'lodash/compact';
+import pick from 'lodash/pick';
+import { useEffect } from 'react';
+
+import { type Ad, adKeys } from '@/features/ads';
+import { openSearchEditor } from '@/features/searches';
+import { adDetailStrings } from '@/i18n/adDetail';
+import { commonStrings } from '@/i18n/common';
+import { goToMarketplace } from '@/lib/navigation';
+import { EmptyState } from '@/ui';
+
+/** The server derives no similar search from an unavailable ad, so the user completes this one. */
+function openEditorForAd(ad: Ad): void {
+  openSearchEditor({
+    ...pick(ad, 'category', 'propertyType', 'rooms', 'makeId', 'modelId'),
+    areaIds: ad.category === 'property' ? compact([ad.areaId]) : [],
+  });
+}
+
+export function UnavailableAd({ cachedAd }: { cachedAd: Ad | undefined }) {
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    // The list that led here still shows the ad.
+    void queryClient.invalidateQueries({ queryKey: adKeys.lists });
+  }, [queryClient]);
+
+  return (
+    <EmptyState
+      illustration="unavailable"
+      title={adDetailStrings.unavailableTitle}
+      message={adDetailStrings.unavailableMessage}
+      action={{ label: commonStrings.browseMarketplace, onPress: goToMarketplace }}
+      secondaryAction={
+        cachedAd && {
+          label: adDetailStrings.createSearch,
+          onPress: () => openEditorForAd(cachedAd),
+        }
+      }
+    />
+  );
+}

@@ -1,0 +1,34 @@
+export const adDetailStrings = {
+  title: 'الإعلان',
+  offers: { property: 'للإيجار', car: 'للبيع' },
+  publishedAge: (age: string) => `نُشر ${age}`,
+  share: 'شارك الإعلان',
+  description: 'الوصف',
+  details: 'التفاصيل',
+  referenceNumber: 'رقم الإعلان',
+  advertiser: 'المعلن',
+  advertiserAds: 'كل إعلاناته',
+  whatsApp: 'واتساب',
+  searchSimilar: 'ابحث عن مشابه',
+  depositWarning: 'لسلامتك، لا تدفع عربوناً قبل المعاينة.',
+  readyToContact: 'تم تسجيل دخولك. اضغط واتساب لتبدأ المحادثة.',
+
+  stats: 'الإحصاءات',
+  ownerNotices: {
+    draft: 'هذه مسودة، ولا يراها غيرك قبل نشرها.',
+    paused: 'إعلانك موقوف، ولا يراه غيرك الآن.',
+  },
+  unavailableTitle: 'هذا الإعلان لم يعد متاحاً',
+  unavailableMessage: 'ربما أُجّر أو بيع أو أوقفه صاحبه. تجد غيره في السوق.',
+  createSearch: 'نبّهني إذا نزل مثله',
+};
+
+export const galleryStrings = {
+  openPhoto: (number: number) => `كبّر الصورة ${number}`,
+  showPhoto: (number: number) => `اعرض الصورة ${number}`,
+  position: (number: number, count: number) => `${number} من ${count}`,
+  playVideo: 'شغّل الفيديو',
+  pauseVideo: 'أوقف الفيديو',
+  expandVideo: 'الفيديو بملء الشاشة',
+  videoFailed: 'تعذّر تشغيل الفيديو. تأكد من الإنترنت وحاول مرة أخرى.',
+};
