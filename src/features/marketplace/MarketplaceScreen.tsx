@@ -54,7 +54,7 @@ export function MarketplaceScreen() {
         onPageChange={(pageIndex) => setCategory(PAGE_CATEGORIES[pageIndex] ?? category)}
       >
         {PAGE_CATEGORIES.map((pageCategory) => (
-          <View key={pageCategory} className="size-full">
+          <View key={pageCategory} className="flex-1">
             <CategoryPage
               category={pageCategory}
               filters={filtersByCategory[pageCategory]}

@@ -61,7 +61,6 @@ function InlinePlayer({ media, isVisible, onError }: VideoSlideProps & { onError
   });
   const isPlaying = useEvent(player, 'playingChange')?.isPlaying ?? false;
   const [isLoading, setIsLoading] = useState(true);
-  const [isFullscreen, setIsFullscreen] = useState(false);
 
   useEventListener(player, 'statusChange', ({ status }) => {
     setIsLoading(status === 'loading');
@@ -78,10 +77,8 @@ function InlinePlayer({ media, isVisible, onError }: VideoSlideProps & { onError
       <VideoView
         ref={viewRef}
         player={player}
-        // Inline, the system's controls would lie under the header's buttons.
-        nativeControls={isFullscreen}
-        onFullscreenEnter={() => setIsFullscreen(true)}
-        onFullscreenExit={() => setIsFullscreen(false)}
+        // Inline, the system's controls would lie under the header. Full screen always has them.
+        nativeControls={false}
         playsInline
         // Android's default surface ignores the clipping of a scroll view.
         surfaceType="textureView"
