@@ -1,4 +1,4 @@
-"""Live updates: `gunicorn -k gevent --worker-connections 4000 bashirni.sockets:app`."""
+"""Live updates: `gunicorn --config python:bashirni.gunicorn_config.sockets`."""
 
 from bashirni.alerts.live_updates import attach_socket_server
 from bashirni.production import create_production_app

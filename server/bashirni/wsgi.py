@@ -1,4 +1,4 @@
-"""The API: `gunicorn --threads 4 bashirni.wsgi:app`, and `flask --app bashirni.wsgi`."""
+"""The API: `gunicorn --config python:bashirni.gunicorn_config.api`, and `flask --app`."""
 
 from bashirni.production import create_production_app
 

@@ -22,7 +22,7 @@ MAX_TRANSCODE_ATTEMPTS = 3
 
 
 def enqueue_due_transcodes() -> None:
-    for media_id in db.session.scalars(select(Media.id).where(_build_due_condition())):
+    for media_id in db.session.scalars(select(Media.id).where(build_due_condition())):
         enqueue_task("media.transcode_video", media_id)
 
 
@@ -48,7 +48,7 @@ def transcode_media(media_id: int) -> None:
 def _claim_transcode(media_id: int) -> str | None:
     source_key = db.session.scalar(
         update(Media)
-        .where(Media.id == media_id, _build_due_condition())
+        .where(Media.id == media_id, build_due_condition())
         .values(
             transcode_due_at=get_current_time() + TRANSCODE_LEASE,
             transcode_attempt_count=Media.transcode_attempt_count + 1,
@@ -59,7 +59,7 @@ def _claim_transcode(media_id: int) -> str | None:
     return source_key
 
 
-def _build_due_condition() -> ColumnElement[bool]:
+def build_due_condition() -> ColumnElement[bool]:
     return and_(
         Media.transcode_due_at <= get_current_time(),
         Media.transcode_attempt_count < MAX_TRANSCODE_ATTEMPTS,

@@ -1,1 +1,1 @@
-"""Health checks and metrics."""
+"""Health checks, metrics, and the pruning of rows that no domain reads again."""

@@ -16,6 +16,8 @@ PUBLIC_ROUTES = {
     "GET /catalog",
     "GET /delete-account",
     "GET /health",
+    "GET /health/live",
+    "GET /health/ready",
     "GET /media/files/<path:key>",
     "GET /privacy",
     "GET /terms",

@@ -1,0 +1,1 @@
+"""Modules for `gunicorn --config python:MODULE`. A command-line option overrides its setting."""
