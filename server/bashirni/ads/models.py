@@ -13,6 +13,7 @@ from bashirni.core.database import Base, CreationTime
 # The id is also the reference number, so it has six digits from the first ad on.
 FIRST_AD_ID = 100_001
 MAX_IDEMPOTENCY_KEY_LENGTH = 128
+FILTERED_COLUMN_NAMES = ("price", "property_type", "rooms", "year")
 
 
 class Category(StrEnum):
@@ -39,12 +40,27 @@ def define_range_check(column_name: str, minimum: int, maximum: int) -> CheckCon
     )
 
 
-def define_active_index(*column_names: str, include: tuple[str, ...] = ()) -> Index:
+def define_active_index(
+    *column_names: str, include: tuple[str, ...] = (), name: str | None = None
+) -> Index:
     return Index(
-        None,
+        name,
         *column_names,
         postgresql_include=list(include),
         postgresql_where=text("state = 'active'"),
+    )
+
+
+def define_list_index(
+    *column_names: str, filtered: tuple[str, ...] = FILTERED_COLUMN_NAMES
+) -> Index:
+    """Index the active ads that have equal `column_names`, in list order.
+
+    The `filtered` columns are trailing keys. PostgreSQL tests them in the index, so a filter that
+    few ads pass does not read the table row of every ad that it rejects.
+    """
+    return define_active_index(
+        *column_names, "published_at", "id", *filtered, name=f"ix_ad_list_by_{column_names[0]}"
     )
 
 
@@ -68,14 +84,13 @@ class Ad(Base):
             " OR num_nulls(make_id, model_id, year, mileage_km) = 0)",
             name="complete_when_published",
         ),
-        # Each list filter has an index in list order, which PostgreSQL scans backwards.
-        define_active_index("category", "published_at", "id"),
-        define_active_index("area_id", "category", "published_at", "id"),
-        define_active_index("governorate_id", "category", "published_at", "id"),
-        define_active_index("property_type", "rooms", "published_at", "id"),
-        define_active_index("make_id", "published_at", "id"),
-        define_active_index("model_id", "published_at", "id"),
-        define_active_index("category", "price"),
+        define_list_index("category"),
+        define_list_index("area_id", "category"),
+        define_list_index("governorate_id", "category"),
+        define_list_index("property_type", "rooms", filtered=("price",)),
+        define_list_index("make_id", filtered=("price", "year")),
+        define_list_index("model_id", filtered=("price", "year")),
+        define_active_index("category", *FILTERED_COLUMN_NAMES),
         # These two answer price guidance without reading the table.
         define_active_index("area_id", "property_type", "rooms", include=("price", "owner_id")),
         define_active_index("model_id", "year", include=("price", "owner_id")),

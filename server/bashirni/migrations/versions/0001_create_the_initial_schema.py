@@ -153,14 +153,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_ad")),
     )
     op.create_index(
-        op.f("ix_ad_area_id_category_published_at_id"),
-        "ad",
-        ["area_id", "category", "published_at", "id"],
-        unique=False,
-        postgresql_include=[],
-        postgresql_where=sa.text("state = 'active'"),
-    )
-    op.create_index(
         op.f("ix_ad_area_id_property_type_rooms"),
         "ad",
         ["area_id", "property_type", "rooms"],
@@ -169,41 +161,66 @@ def upgrade() -> None:
         postgresql_where=sa.text("state = 'active'"),
     )
     op.create_index(
-        op.f("ix_ad_category_price"),
+        op.f("ix_ad_category_price_property_type_rooms_year"),
         "ad",
-        ["category", "price"],
+        ["category", "price", "property_type", "rooms", "year"],
         unique=False,
         postgresql_include=[],
         postgresql_where=sa.text("state = 'active'"),
     )
     op.create_index(
-        op.f("ix_ad_category_published_at_id"),
+        "ix_ad_list_by_area_id",
         "ad",
-        ["category", "published_at", "id"],
+        ["area_id", "category", "published_at", "id", "price", "property_type", "rooms", "year"],
         unique=False,
         postgresql_include=[],
         postgresql_where=sa.text("state = 'active'"),
     )
     op.create_index(
-        op.f("ix_ad_governorate_id_category_published_at_id"),
+        "ix_ad_list_by_category",
         "ad",
-        ["governorate_id", "category", "published_at", "id"],
+        ["category", "published_at", "id", "price", "property_type", "rooms", "year"],
         unique=False,
         postgresql_include=[],
         postgresql_where=sa.text("state = 'active'"),
     )
     op.create_index(
-        op.f("ix_ad_make_id_published_at_id"),
+        "ix_ad_list_by_governorate_id",
         "ad",
-        ["make_id", "published_at", "id"],
+        [
+            "governorate_id",
+            "category",
+            "published_at",
+            "id",
+            "price",
+            "property_type",
+            "rooms",
+            "year",
+        ],
         unique=False,
         postgresql_include=[],
         postgresql_where=sa.text("state = 'active'"),
     )
     op.create_index(
-        op.f("ix_ad_model_id_published_at_id"),
+        "ix_ad_list_by_make_id",
         "ad",
-        ["model_id", "published_at", "id"],
+        ["make_id", "published_at", "id", "price", "year"],
+        unique=False,
+        postgresql_include=[],
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.create_index(
+        "ix_ad_list_by_model_id",
+        "ad",
+        ["model_id", "published_at", "id", "price", "year"],
+        unique=False,
+        postgresql_include=[],
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.create_index(
+        "ix_ad_list_by_property_type",
+        "ad",
+        ["property_type", "rooms", "published_at", "id", "price"],
         unique=False,
         postgresql_include=[],
         postgresql_where=sa.text("state = 'active'"),
@@ -223,14 +240,6 @@ def upgrade() -> None:
         ["owner_id", "idempotency_key"],
         unique=True,
         postgresql_where=sa.text("idempotency_key IS NOT NULL"),
-    )
-    op.create_index(
-        op.f("ix_ad_property_type_rooms_published_at_id"),
-        "ad",
-        ["property_type", "rooms", "published_at", "id"],
-        unique=False,
-        postgresql_include=[],
-        postgresql_where=sa.text("state = 'active'"),
     )
     op.create_index(
         op.f("ix_ad_updated_at"),
@@ -779,12 +788,6 @@ def downgrade() -> None:
         op.f("ix_ad_updated_at"), table_name="ad", postgresql_where=sa.text("state = 'draft'")
     )
     op.drop_index(
-        op.f("ix_ad_property_type_rooms_published_at_id"),
-        table_name="ad",
-        postgresql_include=[],
-        postgresql_where=sa.text("state = 'active'"),
-    )
-    op.drop_index(
         op.f("ix_ad_owner_id_idempotency_key"),
         table_name="ad",
         postgresql_where=sa.text("idempotency_key IS NOT NULL"),
@@ -797,31 +800,43 @@ def downgrade() -> None:
         postgresql_where=sa.text("state = 'active'"),
     )
     op.drop_index(
-        op.f("ix_ad_model_id_published_at_id"),
+        "ix_ad_list_by_property_type",
         table_name="ad",
         postgresql_include=[],
         postgresql_where=sa.text("state = 'active'"),
     )
     op.drop_index(
-        op.f("ix_ad_make_id_published_at_id"),
+        "ix_ad_list_by_model_id",
         table_name="ad",
         postgresql_include=[],
         postgresql_where=sa.text("state = 'active'"),
     )
     op.drop_index(
-        op.f("ix_ad_governorate_id_category_published_at_id"),
+        "ix_ad_list_by_make_id",
         table_name="ad",
         postgresql_include=[],
         postgresql_where=sa.text("state = 'active'"),
     )
     op.drop_index(
-        op.f("ix_ad_category_published_at_id"),
+        "ix_ad_list_by_governorate_id",
         table_name="ad",
         postgresql_include=[],
         postgresql_where=sa.text("state = 'active'"),
     )
     op.drop_index(
-        op.f("ix_ad_category_price"),
+        "ix_ad_list_by_category",
+        table_name="ad",
+        postgresql_include=[],
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.drop_index(
+        "ix_ad_list_by_area_id",
+        table_name="ad",
+        postgresql_include=[],
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.drop_index(
+        op.f("ix_ad_category_price_property_type_rooms_year"),
         table_name="ad",
         postgresql_include=[],
         postgresql_where=sa.text("state = 'active'"),
@@ -830,12 +845,6 @@ def downgrade() -> None:
         op.f("ix_ad_area_id_property_type_rooms"),
         table_name="ad",
         postgresql_include=["price", "owner_id"],
-        postgresql_where=sa.text("state = 'active'"),
-    )
-    op.drop_index(
-        op.f("ix_ad_area_id_category_published_at_id"),
-        table_name="ad",
-        postgresql_include=[],
         postgresql_where=sa.text("state = 'active'"),
     )
     op.drop_table("ad")
