@@ -5,7 +5,7 @@ from flask import Response
 from bashirni.ads.queries import get_visible_ad
 from bashirni.ads.schemas import SHARE_PAGE_PATH
 from bashirni.core.access import public
-from bashirni.core.api import Blueprint
+from bashirni.core.api import Blueprint, ErrorSchema
 from bashirni.core.errors import NotFoundError
 from bashirni.sharing.page import render_ad_page, render_unavailable_page
 from bashirni.sharing.preview_image import render_preview_image
@@ -26,6 +26,7 @@ PREVIEW_HEADERS = {"Cache-Control": "public, max-age=300"}
 @public
 @blueprint.response(200, {"type": "string"}, content_type="text/html")
 @blueprint.alt_response(404, schema={"type": "string"}, content_type="text/html")
+@blueprint.alt_response(404, schema=ErrorSchema)
 def get_share_page(ad_id: int) -> Response:
     """Get the HTML page at an ad's `shareUrl`, with Open Graph tags."""
     try:

@@ -75,3 +75,7 @@ def test_open_graph_image_is_a_jpeg_of_the_declared_size(client, gateways):
 
     assert preview.format == "JPEG"
     assert preview.size == (int(tags["image:width"]), int(tags["image:height"]))
+
+
+def test_open_graph_image_is_404_when_the_cover_file_is_gone(client):
+    assert client.get(f"/a/{create_car_ad().id}/preview.jpg").status_code == 404
