@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/shell/NotFoundScreen';
+export { MyAdsScreen as default } from '@/features/my-ads/MyAdsScreen';

@@ -2,7 +2,6 @@ import { formatCount, formatDuration, formatPrice, isolateLeftToRight } from './
 
 export const adEditorStrings = {
   newTitle: 'إعلان جديد',
-  draftTitle: 'إكمال الإعلان',
   editTitle: 'تعديل الإعلان',
   guestTitle: 'انشر إعلانك في دقيقة',
   guestMessage: 'سجّل الدخول برقمك، ونوصل إعلانك لمن يبحث عن مثله.',
@@ -11,7 +10,6 @@ export const adEditorStrings = {
   chooseArea: 'اختر المنطقة',
   chooseCar: 'اختر الماركة والطراز',
   example: (value: string) => `مثل ${value}`,
-  priceHint: { property: 'بالدينار في الشهر', car: 'بالدينار، بدون فلوس' },
   description: 'الوصف (اختياري)',
   descriptionPlaceholder: {
     property: 'الدور، المساحة، المواقف، وما يميّز المكان',
@@ -21,7 +19,6 @@ export const adEditorStrings = {
 
   publish: 'انشر الإعلان',
   saveChanges: 'احفظ التعديلات',
-  saveDraft: 'احفظ كمسودة',
   missingMedia: 'صورة أو فيديو',
   missingParts: (labels: string[]) => `بقي: ${labels.join('، ')}`,
   invalidField: (label: string, message: string) => `${label}: ${message}`,
@@ -52,7 +49,6 @@ export const adEditorStrings = {
   noSearchesReached: 'لا طلبات مطابقة حتى الآن',
   noSearchesReachedDetail: 'سيظهر لكل من يتصفح أو يبحث عن مثله',
   viewAd: 'شاهد الإعلان',
-  goToMyAds: 'إلى إعلاناتي',
 };
 
 export const mediaStrings = {

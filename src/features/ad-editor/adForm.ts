@@ -48,7 +48,7 @@ const requiredId = z.string(validationStrings.required);
 const sharedShape = { areaId: requiredId, price: createRequiredNumberSchema(numberRules.price) };
 
 /** What publishing requires. The fields are in the order of the form. */
-export const adFormSchema = z.discriminatedUnion('category', [
+const publishableAdSchema = z.discriminatedUnion('category', [
   z.object({
     category: z.literal('property'),
     propertyType: requiredId,
@@ -63,6 +63,9 @@ export const adFormSchema = z.discriminatedUnion('category', [
     ...sharedShape,
   }),
 ]);
+
+// The identity function gives the schema the form's input type, which allows unset values.
+export const adFormSchema = z.preprocess((values: AdFormValues) => values, publishableAdSchema);
 
 export function toFormValues(ad: Schemas['Ad']): AdFormValues {
   return {
@@ -95,7 +98,7 @@ export function toAdFields(values: AdFormValues): AdFields {
   return { ...sharedFields, makeId, modelId, year, mileageKm };
 }
 
-export function getFieldLabels(category: Category): Record<string, string> {
+export function getFieldLabels(category: Category) {
   const { fields } = catalogStrings;
   return {
     propertyType: fields.propertyType,

@@ -12,7 +12,7 @@ export function getPublishBlocker(
 ): string | null {
   if (!isOnline) return adEditorStrings.publishOffline;
 
-  const labels = getFieldLabels(values.category);
+  const labels: Record<string, string> = getFieldLabels(values.category);
   const issues = (adFormSchema.safeParse(values).error?.issues ?? []).map(({ path, message }) => ({
     label: labels[String(path[0])] ?? '',
     message,

@@ -82,7 +82,11 @@ export class MediaList {
     upload?.controller.abort();
     await upload?.completion;
     const item = this.items.find((candidate) => candidate.key === key);
-    if (item) await this.uploader.deleteItem(item);
+    if (!item) return;
+    await this.uploader.deleteItem(item).catch((error) => {
+      if (!isReady(item)) this.markFailed(key, error);
+      throw error;
+    });
     this.setItems(this.items.filter((candidate) => candidate.key !== key));
   }
 
@@ -99,8 +103,12 @@ export class MediaList {
       const readyItem = createReadyItem(await this.uploader.uploadItem(item, { onChange, signal }));
       onChange({ ...readyItem, key: item.key });
     } catch (error) {
-      onChange({ status: 'failed', failure: toUploadFailure(error) });
+      if (!signal.aborted) this.markFailed(item.key, error);
     }
+  }
+
+  private markFailed(key: string, error: unknown): void {
+    this.updateItem(key, { status: 'failed', failure: toUploadFailure(error) });
   }
 
   private updateItem(key: string, changes: Partial<MediaItem>): void {

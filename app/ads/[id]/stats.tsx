@@ -1,0 +1,1 @@
+export { AdStatsScreen as default } from '@/features/my-ads/AdStatsScreen';

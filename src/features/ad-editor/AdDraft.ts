@@ -1,0 +1,133 @@
+import { randomUUID } from 'expo-crypto';
+import compact from 'lodash/compact';
+import isEqual from 'lodash/isEqual';
+
+import { apiClient } from '@/api';
+import { type Ad, getAdPath } from '@/features/ads';
+import type { Services } from '@/services/Services';
+
+import { type AdFormValues, EMPTY_FORM_VALUES, toAdFields, toFormValues } from './adForm';
+import {
+  readDraft,
+  releaseNewAdEntry,
+  removeDraft,
+  type StoredDraft,
+  writeDraft,
+} from './draftStorage';
+import { isReady, mergeWithServerMedia } from './media/mediaItems';
+import { MediaList } from './media/MediaList';
+import { MediaUploader } from './media/MediaUploader';
+
+function restoreDraft(storedDraft: StoredDraft | null, ad: Ad | null): StoredDraft {
+  const storedItems = storedDraft?.mediaItems ?? [];
+  return {
+    idempotencyKey: storedDraft?.idempotencyKey ?? randomUUID(),
+    adId: ad?.id ?? storedDraft?.adId ?? null,
+    values: storedDraft?.values ?? (ad ? toFormValues(ad) : EMPTY_FORM_VALUES),
+    mediaItems: ad ? mergeWithServerMedia(storedItems, ad.media) : storedItems,
+  };
+}
+
+/** The ad being edited. Each change is written to the phone, so that it survives a kill. */
+export class AdDraft {
+  readonly media: MediaList;
+  readonly initialValues: AdFormValues;
+  /** Whether the phone held input from an earlier visit. */
+  readonly isRestored: boolean;
+  /** An active or paused ad, whose fields change on the server only when the user saves. */
+  readonly isPublished: boolean;
+
+  private readonly idempotencyKey: string;
+  private adId: string | null;
+  private values: AdFormValues;
+  private hasChanged = false;
+  private isClosed = false;
+
+  /** `ad` is the server's copy, or null when there is none or it could not be loaded. */
+  constructor(
+    private readonly services: Pick<Services, 'storage' | 'media'>,
+    private readonly entryName: string,
+    readonly ad: Ad | null,
+  ) {
+    const storedDraft = readDraft(services.storage.drafts, entryName);
+    const { idempotencyKey, adId, values, mediaItems } = restoreDraft(storedDraft, ad);
+    this.isRestored = storedDraft !== null;
+    this.isPublished = ad !== null && ad.state !== 'draft';
+    this.idempotencyKey = idempotencyKey;
+    this.adId = adId;
+    this.values = this.initialValues = values;
+    this.media = new MediaList(mediaItems, new MediaUploader(services.media, () => this.getAdId()));
+    this.media.subscribe(() => this.storeChange());
+  }
+
+  setValues(values: AdFormValues): void {
+    if (isEqual(values, this.values)) return;
+    this.values = { ...values };
+    this.storeChange();
+  }
+
+  open(): void {
+    this.isClosed = false;
+    this.media.resumeUploads();
+  }
+
+  /** Publishes a draft, or saves the changes to a published ad. It is safe to repeat. */
+  async submit(): Promise<Ad> {
+    await this.media.removeUnfinishedItems();
+    let ad = await this.saveToServer();
+    if (!this.isPublished) ad = (await apiClient.post<Ad>(`${getAdPath(ad.id)}/publish`)).data;
+    this.forget();
+    return ad;
+  }
+
+  async deleteDraft(): Promise<void> {
+    if (this.adId !== null) await apiClient.delete(getAdPath(this.adId));
+    this.forget();
+  }
+
+  /** Call when the user leaves. Resolves to whether a draft was saved to My Ads. */
+  async close(): Promise<boolean> {
+    if (this.isClosed) return false;
+    if (this.isPublished) {
+      this.forget();
+      await this.media.removeUnfinishedItems();
+      return false;
+    }
+
+    this.isClosed = true;
+    this.media.abortUploads();
+    if (this.adId === null || !(this.hasChanged || this.isRestored)) return false;
+    const { drafts } = this.services.storage;
+    releaseNewAdEntry(drafts, this.adId);
+    await this.saveToServer();
+    if (this.media.getItems().every(isReady)) removeDraft(drafts, this.adId);
+    return true;
+  }
+
+  private async getAdId(): Promise<string> {
+    const body = { category: this.values.category, idempotencyKey: this.idempotencyKey };
+    this.adId ??= (await apiClient.post<Ad>('/ads', body)).data.id;
+    return this.adId;
+  }
+
+  private async saveToServer(): Promise<Ad> {
+    const adPath = getAdPath(await this.getAdId());
+    const mediaIds = compact(this.media.getItems().map((item) => isReady(item) && item.mediaId));
+    if (mediaIds.length > 1) await apiClient.put(`${adPath}/media-order`, { mediaIds });
+    return (await apiClient.patch<Ad>(adPath, toAdFields(this.values))).data;
+  }
+
+  private storeChange(): void {
+    if (this.isClosed) return;
+    this.hasChanged = true;
+    const { idempotencyKey, adId, values } = this;
+    const draft = { idempotencyKey, adId, values, mediaItems: this.media.getItems() };
+    writeDraft(this.services.storage.drafts, this.entryName, draft);
+  }
+
+  private forget(): void {
+    this.isClosed = true;
+    this.media.abortUploads();
+    removeDraft(this.services.storage.drafts, this.entryName);
+  }
+}

@@ -1,0 +1,44 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { MissingAd } from '@/features/my-ads';
+import { useCurrentUserQuery, useIsSignedIn } from '@/features/session';
+import { adEditorStrings } from '@/i18n/adEditor';
+import { useServices } from '@/services/ServicesContext';
+import { QueryPlaceholder, Screen, ScreenHeader, ScrollContent } from '@/ui';
+
+import { AdEditor } from './components/AdEditor';
+import { EditorSignInPrompt, EditorSkeleton } from './components/EditorPlaceholders';
+import { releaseNewAdEntry } from './draftStorage';
+import { useInitialAd } from './useInitialAd';
+
+function EditAdLoader({ adId }: { adId: string }) {
+  const { drafts } = useServices().storage;
+  const userId = useCurrentUserQuery().data?.id;
+  const { initialAd, query } = useInitialAd(adId);
+  // An effect would run too late: offline, the editor reads the entry in this first render.
+  useState(() => releaseNewAdEntry(drafts, adId));
+
+  const ad = initialAd?.ad;
+  const isAnotherUsersAd = ad && userId !== undefined && ad.advertiser.id !== userId;
+  if (ad && !isAnotherUsersAd) return <AdEditor entryName={adId} ad={ad} />;
+  return (
+    <ScrollContent>
+      {isAnotherUsersAd || initialAd?.isMissing ? (
+        <MissingAd />
+      ) : (
+        <QueryPlaceholder query={query} skeleton={<EditorSkeleton />} />
+      )}
+    </ScrollContent>
+  );
+}
+
+export function EditAdScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Screen>
+      <ScreenHeader title={adEditorStrings.editTitle} />
+      {useIsSignedIn() ? <EditAdLoader key={id} adId={id} /> : <EditorSignInPrompt />}
+    </Screen>
+  );
+}

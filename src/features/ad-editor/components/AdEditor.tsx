@@ -1,0 +1,83 @@
+import { useEffect } from 'react';
+
+import { useIsOnline } from '@/api';
+import type { Ad } from '@/features/ads';
+import { adEditorStrings } from '@/i18n/adEditor';
+import { goBack } from '@/lib/navigation';
+import { DiscardGuard, ScrollContent, useToast } from '@/ui';
+
+import { toAdFields } from '../adForm';
+import { getPublishBlocker } from '../publishBlocker';
+import { hasUnsavedChanges } from '../unsavedChanges';
+import { useAdDraft } from '../useAdDraft';
+import { useSubmitAd } from '../useSubmitAd';
+import { DescriptionSection } from './DescriptionSection';
+import { CategorySelector, DetailsSection } from './DetailsSection';
+import { MediaSection } from './MediaSection';
+import { PriceConfirmationSheet, PriceSection } from './PriceSection';
+import { PublishedSummary } from './PublishedSummary';
+import { RestoredNotice } from './RestoredNotice';
+import { SubmitFooter } from './SubmitFooter';
+
+interface AdEditorProps {
+  /** The draft's entry in the phone's storage. */
+  entryName: string;
+  ad: Ad | null;
+  onStartOver?: () => void;
+}
+
+export function AdEditor({ entryName, ad, onStartOver }: AdEditorProps) {
+  const toast = useToast();
+  const isOnline = useIsOnline();
+  const { draft, form, values, mediaItems } = useAdDraft(entryName, ad);
+  const fields = toAdFields(values);
+  const submission = useSubmitAd(draft, form, fields);
+  const { submittedAd } = submission;
+  const { isPublished } = draft;
+
+  useEffect(() => {
+    if (!submittedAd || !isPublished) return;
+    toast.showSuccess(adEditorStrings.changesSaved);
+    goBack();
+  }, [submittedAd, isPublished, toast]);
+
+  if (submittedAd && !isPublished) return <PublishedSummary ad={submittedAd} />;
+
+  const sectionProps = { form, category: values.category };
+  return (
+    <>
+      <ScrollContent
+        footer={
+          <SubmitFooter
+            label={isPublished ? adEditorStrings.saveChanges : adEditorStrings.publish}
+            blocker={getPublishBlocker(values, mediaItems, isOnline)}
+            mediaItems={mediaItems}
+            isSubmitting={submission.isSubmitting}
+            onSubmit={submission.submitAd}
+          />
+        }
+      >
+        {draft.isRestored && <RestoredNotice draft={draft} onStartOver={onStartOver} />}
+        {!isPublished && <CategorySelector form={form} />}
+        <MediaSection list={draft.media} items={mediaItems} isPublished={isPublished} />
+        <DetailsSection {...sectionProps} />
+        <PriceSection
+          {...sectionProps}
+          price={fields.price ?? null}
+          guidance={submission.guidance}
+        />
+        <DescriptionSection {...sectionProps} />
+      </ScrollContent>
+      <PriceConfirmationSheet
+        implausiblePrice={submission.implausiblePrice}
+        onConfirm={submission.confirmPrice}
+        onClose={submission.dismissPriceQuestion}
+      />
+      {isPublished && ad && (
+        <DiscardGuard
+          hasUnsavedChanges={!submittedAd && hasUnsavedChanges(ad, values, mediaItems)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export { MissingAd } from './components/MissingAd';
+export { goToMyAds } from './navigation';
+export { useAdStatsQuery, useRefreshAdLists, useStoreChangedAd } from './queries';

@@ -1,0 +1,46 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+
+import { myAdsStrings } from '@/i18n/myAds';
+import { useToast } from '@/ui';
+
+import { openAdEditor } from './navigation';
+import {
+  useAdCommandMutation,
+  useConfirmAvailabilityMutation,
+  useDeleteAdMutation,
+} from './queries';
+
+export interface OwnAdAction {
+  /** Resolves, never rejects: a failure is shown in a toast. */
+  run: (adId: string) => Promise<void>;
+  isRunningFor: (adId: string) => boolean;
+}
+
+/** The requests that My Ads makes for one ad, each with its feedback. */
+export function useOwnAdActions() {
+  const toast = useToast();
+
+  function createAction<Result>(
+    mutation: UseMutationResult<Result, Error, string>,
+    onSuccess: (result: Result) => void,
+  ): OwnAdAction {
+    return {
+      run: (adId) => mutation.mutateAsync(adId).then(onSuccess, toast.showError),
+      isRunningFor: (adId) => mutation.isPending && mutation.variables === adId,
+    };
+  }
+  const announce = (message: string) => () => toast.showSuccess(message);
+
+  return {
+    pause: createAction(useAdCommandMutation('pause'), announce(myAdsStrings.paused)),
+    resume: createAction(useAdCommandMutation('resume'), announce(myAdsStrings.resumed)),
+    duplicate: createAction(useAdCommandMutation('duplicate'), (copy) => openAdEditor(copy.id)),
+    delete: createAction(useDeleteAdMutation(), announce(myAdsStrings.deleted)),
+    confirmAvailability: createAction(
+      useConfirmAvailabilityMutation(),
+      announce(myAdsStrings.availabilityConfirmed),
+    ),
+  };
+}
+
+export type OwnAdActions = ReturnType<typeof useOwnAdActions>;
