@@ -28,6 +28,11 @@ function restoreDraft(storedDraft: StoredDraft | null, ad: Ad | null): StoredDra
   };
 }
 
+function hasContent({ adId, values, mediaItems }: StoredDraft): boolean {
+  const emptyValues = { ...EMPTY_FORM_VALUES, category: values.category };
+  return adId !== null || mediaItems.length > 0 || !isEqual(values, emptyValues);
+}
+
 /** The ad being edited. Each change is written to the phone, so that it survives a kill. */
 export class AdDraft {
   readonly media: MediaList;
@@ -51,7 +56,7 @@ export class AdDraft {
   ) {
     const storedDraft = readDraft(services.storage.drafts, entryName);
     const { idempotencyKey, adId, values, mediaItems } = restoreDraft(storedDraft, ad);
-    this.isRestored = storedDraft !== null;
+    this.isRestored = storedDraft !== null && hasContent(storedDraft);
     this.isPublished = ad !== null && ad.state !== 'draft';
     this.idempotencyKey = idempotencyKey;
     this.adId = adId;

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useEffect } from 'react';
 
+import { isNotFoundError } from '@/api';
 import { MissingAd } from '@/features/my-ads';
 import { useCurrentUserQuery, useIsSignedIn } from '@/features/session';
 import { adEditorStrings } from '@/i18n/adEditor';
@@ -10,21 +11,19 @@ import { QueryPlaceholder, Screen, ScreenHeader, ScrollContent } from '@/ui';
 import { AdEditor } from './components/AdEditor';
 import { EditorSignInPrompt, EditorSkeleton } from './components/EditorPlaceholders';
 import { releaseNewAdEntry } from './draftStorage';
-import { useInitialAd } from './useInitialAd';
+import { useFreshAd } from './useFreshAd';
 
 function EditAdLoader({ adId }: { adId: string }) {
   const { drafts } = useServices().storage;
   const userId = useCurrentUserQuery().data?.id;
-  const { initialAd, query } = useInitialAd(adId);
-  // An effect would run too late: offline, the editor reads the entry in this first render.
-  useState(() => releaseNewAdEntry(drafts, adId));
+  const { ad, query } = useFreshAd(adId);
+  useEffect(() => releaseNewAdEntry(drafts, adId), [drafts, adId]);
 
-  const ad = initialAd?.ad;
   const isAnotherUsersAd = ad && userId !== undefined && ad.advertiser.id !== userId;
   if (ad && !isAnotherUsersAd) return <AdEditor entryName={adId} ad={ad} />;
   return (
     <ScrollContent>
-      {isAnotherUsersAd || initialAd?.isMissing ? (
+      {isAnotherUsersAd || isNotFoundError(query.error) ? (
         <MissingAd />
       ) : (
         <QueryPlaceholder query={query} skeleton={<EditorSkeleton />} />

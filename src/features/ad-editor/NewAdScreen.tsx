@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
+import { isNotFoundError } from '@/api';
 import { useIsSignedIn } from '@/features/session';
 import { adEditorStrings } from '@/i18n/adEditor';
 import { useServices } from '@/services/ServicesContext';
@@ -8,32 +9,48 @@ import { Screen, ScreenHeader, ScrollContent, SkeletonGroup } from '@/ui';
 import { AdEditor } from './components/AdEditor';
 import { EditorSignInPrompt, EditorSkeleton } from './components/EditorPlaceholders';
 import { NEW_AD_ENTRY, readDraft, removeDraft } from './draftStorage';
-import { useInitialAd } from './useInitialAd';
+import { useFreshAd } from './useFreshAd';
 
-/** Continues the draft that a kill interrupted, unless it has since been deleted or published. */
-function NewAdLoader({ onStartOver }: { onStartOver: () => void }) {
+interface EditorProps {
+  onStartOver: () => void;
+}
+
+/** Continues a draft that a kill interrupted, unless it has since been deleted or published. */
+function InterruptedAdEditor({ adId, onStartOver }: EditorProps & { adId: string }) {
   const { drafts } = useServices().storage;
-  const [storedAdId, setStoredAdId] = useState(() => readDraft(drafts, NEW_AD_ENTRY)?.adId ?? null);
-  const { initialAd } = useInitialAd(storedAdId);
+  const { ad, hasFetched, query } = useFreshAd(adId);
+  const [decision, setDecision] = useState<'continue' | 'discard' | null>(null);
 
-  if (!initialAd) {
-    return (
-      <ScrollContent>
-        <SkeletonGroup>
-          <EditorSkeleton />
-        </SkeletonGroup>
-      </ScrollContent>
-    );
+  // Without an answer from the server, the copy on the phone is enough to continue.
+  if (decision === null && (hasFetched || query.isPaused)) {
+    const isObsolete = isNotFoundError(query.error) || (query.data?.state ?? 'draft') !== 'draft';
+    setDecision(isObsolete ? 'discard' : 'continue');
   }
-
-  const { ad, isMissing } = initialAd;
-  if (storedAdId !== null && (isMissing || (ad !== null && ad.state !== 'draft'))) {
+  useEffect(() => {
+    if (decision !== 'discard') return;
     removeDraft(drafts, NEW_AD_ENTRY);
-    setStoredAdId(null);
-    return null;
+    onStartOver();
+  }, [decision, drafts, onStartOver]);
+
+  if (decision === 'continue') {
+    return <AdEditor entryName={NEW_AD_ENTRY} ad={ad} onStartOver={onStartOver} />;
   }
   return (
-    <AdEditor entryName={NEW_AD_ENTRY} ad={storedAdId ? ad : null} onStartOver={onStartOver} />
+    <ScrollContent>
+      <SkeletonGroup>
+        <EditorSkeleton />
+      </SkeletonGroup>
+    </ScrollContent>
+  );
+}
+
+function NewAdEditor({ onStartOver }: EditorProps) {
+  const { drafts } = useServices().storage;
+  const [interruptedAdId] = useState(() => readDraft(drafts, NEW_AD_ENTRY)?.adId);
+  return interruptedAdId ? (
+    <InterruptedAdEditor adId={interruptedAdId} onStartOver={onStartOver} />
+  ) : (
+    <AdEditor entryName={NEW_AD_ENTRY} ad={null} onStartOver={onStartOver} />
   );
 }
 
@@ -43,7 +60,7 @@ export function NewAdScreen() {
     <Screen>
       <ScreenHeader title={adEditorStrings.newTitle} />
       {useIsSignedIn() ? (
-        <NewAdLoader key={editorKey} onStartOver={() => setEditorKey(editorKey + 1)} />
+        <NewAdEditor key={editorKey} onStartOver={() => setEditorKey(editorKey + 1)} />
       ) : (
         <EditorSignInPrompt />
       )}
