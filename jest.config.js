@@ -1,7 +1,8 @@
 const expoPreset = require('jest-expo/jest-preset');
 
 const [ignoredPackages, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
-const MSW_ES_MODULES = 'msw|rettime|until-async|@open-draft';
+// msw ships ES modules, and the others contain worklets that Babel must compile.
+const TRANSFORMED_PACKAGES = 'msw|rettime|until-async|@open-draft|@gorhom';
 
 module.exports = {
   preset: 'jest-expo',
@@ -12,7 +13,7 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.tsx'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    ignoredPackages.replace('(?!(', `(?!(${MSW_ES_MODULES}|`),
+    ignoredPackages.replace('(?!(', `(?!(${TRANSFORMED_PACKAGES}|`),
     ...otherIgnorePatterns,
   ],
   // The first test of a run waits for Babel to transform the whole app.

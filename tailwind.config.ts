@@ -14,7 +14,7 @@ const borderRadius = Object.fromEntries(
 );
 
 export default {
-  content: ['./src/**/*.tsx', './dev/**/*.tsx'],
+  content: ['./src/**/*.{ts,tsx}', './dev/*.tsx', './dev/preview/*.tsx'],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset's declaration file is not a module.
   presets: [require('nativewind/preset')],
   darkMode: 'class',

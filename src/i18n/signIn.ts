@@ -5,7 +5,7 @@ export const signInStrings = {
   phoneSubtitle: 'سجّل برقمك، وقل لنا مرة وحدة شنو تبي.',
   phoneLabel: 'رقم الموبايل',
   phoneHint: 'لا يظهر رقمك في التطبيق لأي أحد',
-  phonePlaceholder: '5000 0000',
+  phonePlaceholder: '5XXX XXXX',
   sendCode: 'أرسل الرمز',
 
   codeTitle: 'اكتب رمز التحقق',
