@@ -1,8 +1,8 @@
 """Alert work that is waiting: the sweep requeues it, and health checks report its age."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import ColumnElement, Select, func, select
 
 from bashirni.accounts.models import User
 from bashirni.ads.models import Ad, AdState, MatchJob
@@ -34,12 +34,17 @@ def get_oldest_pending_alert_age() -> timedelta:
     now = get_current_time()
     oldest_job = select_runnable_jobs().with_only_columns(func.min(MatchJob.created_at))
     oldest_push = (
-        select(func.min(func.greatest(PendingPush.created_at, get_last_quiet_hours_end(now))))
+        select(func.min(build_push_wait_start(now)))
         .join_from(PendingPush, User)
         .where(~is_in_quiet_hours(now))
     )
     oldest_time = func.least(oldest_job.scalar_subquery(), oldest_push.scalar_subquery())
     return now - (db.session.scalar(select(oldest_time)) or now)
+
+
+def build_push_wait_start(now: datetime) -> ColumnElement[datetime]:
+    """Return the creation of a `PendingPush`, or the end of its `User`'s quiet hours if later."""
+    return func.greatest(PendingPush.created_at, get_last_quiet_hours_end(now))
 
 
 def select_runnable_jobs() -> Select[MatchJob]:

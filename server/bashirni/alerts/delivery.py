@@ -4,6 +4,7 @@ import structlog
 from sqlalchemy import BigInteger, delete, func, literal, update
 
 from bashirni.accounts.models import DeviceSession
+from bashirni.alerts.metrics import observe_alert_latencies
 from bashirni.alerts.models import PendingPush
 from bashirni.alerts.push_batches import Device, PushBatch, load_push_batch
 from bashirni.alerts.push_windows import claim_users, find_due_user_ids
@@ -33,7 +34,9 @@ def send_due_pushes() -> None:
     batch = load_push_batch(user_ids)
     db.session.commit()
     outcomes = get_gateways().push.send(list(batch.messages_by_device.values()))
-    record_outcomes(batch, dict(zip(batch.messages_by_device, outcomes, strict=True)))
+    outcomes_by_device = dict(zip(batch.messages_by_device, outcomes, strict=True))
+    observe_alert_latencies(batch, outcomes_by_device)
+    record_outcomes(batch, outcomes_by_device)
 
 
 def record_outcomes(batch: PushBatch, outcomes: dict[Device, PushOutcome]) -> None:

@@ -66,7 +66,10 @@ def record_matches(ad: Ad, job_created_at: datetime) -> Sequence[int]:
     )
     column_names = ["user_id", "ad_id", "created_at"]
     alert_rows = select(users.c.id, ad_id, now).where(users.c.has_alerts_on)
-    push_rows = alert_rows.where(users.c.alerts_enabled)
+    # A push is as old as its job, so that its age and latency include the wait for matching.
+    push_rows = select(users.c.id, ad_id, literal(job_created_at)).where(
+        users.c.has_alerts_on, users.c.alerts_enabled
+    )
     statement = select(users.c.id).add_cte(
         insert(Alert).from_select(column_names, alert_rows).cte("new_alerts"),
         insert(PendingPush).from_select(column_names, push_rows).cte("new_pushes"),

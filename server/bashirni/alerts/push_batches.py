@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
+from datetime import datetime
 from functools import cache
 from typing import NamedTuple
 
@@ -11,8 +12,10 @@ from sqlalchemy import and_, exists, select
 from bashirni.accounts.models import DeviceSession, User
 from bashirni.ads.models import Ad
 from bashirni.ads.visibility import build_visibility_condition
+from bashirni.alerts.backlog import build_push_wait_start
 from bashirni.alerts.models import PendingPush
 from bashirni.alerts.push_text import format_push_text
+from bashirni.core.clock import get_current_time
 from bashirni.core.database import db, is_in_array
 from bashirni.gateways.push import Platform, PushMessage
 from bashirni.matching.rule import ROW_IS_MATCH
@@ -24,6 +27,7 @@ class PendingAd(NamedTuple):
     ad_id: int
     completed_session_ids: list[int]
     is_deliverable: bool
+    wait_start_time: datetime
 
 
 class Device(NamedTuple):
@@ -64,6 +68,7 @@ def load_pending_ads(user_ids: Sequence[int]) -> dict[int, list[PendingAd]]:
     )
     statement = (
         select(User.id, PendingPush.id, Ad.id, PendingPush.completed_session_ids, is_deliverable)
+        .add_columns(build_push_wait_start(get_current_time()))
         .select_from(PendingPush)
         .join(User, User.id == PendingPush.user_id)
         .join(Ad, Ad.id == PendingPush.ad_id)

@@ -1,8 +1,12 @@
+from datetime import UTC, datetime, timedelta
+
+import pytest
 from prometheus_client import REGISTRY
 
 from bashirni.operations.commands import create_registry
 from tests.ads.builders import create_car_ad, publish_ad
 from tests.media.builders import encode_video, upload_media
+from tests.searches.builders import save_search
 
 
 def count_requests(method, route, status):
@@ -34,6 +38,41 @@ def test_unknown_paths_and_methods_share_one_time_series(client):
 
 def test_api_does_not_serve_metrics(client):
     assert client.get("/metrics").status_code == 404
+
+
+@pytest.fixture
+def seeker(sign_in):
+    seeker = sign_in()
+    seeker.put("/me/push-token", json={"token": "seeker", "platform": "ios"})
+    save_search(seeker)
+    return seeker
+
+
+def sum_alert_latencies():
+    return REGISTRY.get_sample_value("bashirni_alert_latency_seconds_sum")
+
+
+def test_alert_latency_starts_at_publishing(clock, seeker, sign_in, tasks):
+    initial_sum = sum_alert_latencies()
+    publish_ad(sign_in())
+    clock.shift(12)
+
+    tasks.run_queued()
+
+    assert sum_alert_latencies() - initial_sum == pytest.approx(12)
+
+
+def test_alert_latency_excludes_quiet_hours(clock, sign_in, tasks, seeker):
+    seeker.patch("/me", json={"quietHoursStart": "23:00", "quietHoursEnd": "07:00"})
+    clock.move_to(datetime(2100, 1, 1, 3, tzinfo=UTC))  # 06:00 in Kuwait
+    initial_sum = sum_alert_latencies()
+    publish_ad(sign_in())
+    tasks.run_queued()
+    clock.shift(timedelta(hours=1, seconds=2))
+
+    tasks.run("alerts.sweep")
+
+    assert sum_alert_latencies() - initial_sum == pytest.approx(2)
 
 
 def test_alert_queue_age_is_that_of_the_waiting_ad(app, sign_in, clock, tmp_path):
