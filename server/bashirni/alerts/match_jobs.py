@@ -14,9 +14,9 @@ from bashirni.alerts.models import Alert, PendingPush
 from bashirni.core.clock import get_current_time
 from bashirni.core.database import db
 from bashirni.core.task_queue import enqueue_after_commit
+from bashirni.matching.demand import select_matching_search_ids
 from bashirni.matching.models import MatchRecord
-from bashirni.matching.operands import AdOperands, SearchOperands
-from bashirni.matching.rule import compare_search_with_ad
+from bashirni.matching.operands import AdOperands
 from bashirni.searches.models import SavedSearch
 
 
@@ -78,13 +78,14 @@ def record_matches(ad: Ad, job_created_at: datetime) -> Sequence[int]:
 
 
 def lock_matching_searches(ad: Ad, job_created_at: datetime) -> CTE:
-    comparison = compare_search_with_ad(SearchOperands.from_columns(), AdOperands.from_values(ad))
+    # A locking scan cannot be index-only, so a subquery does the filtering.
+    matching_ids = select_matching_search_ids(AdOperands.from_values(ad))
     return (
         select(SavedSearch.id, SavedSearch.owner_id, SavedSearch.alerts_on, User.alerts_enabled)
         .join(User, User.id == SavedSearch.owner_id)
         .join(Ad, Ad.id == ad.id)
         .where(
-            comparison.is_match,
+            SavedSearch.id.in_(matching_ids),
             SavedSearch.owner_id != ad.owner_id,
             SavedSearch.criteria_changed_at <= job_created_at,
             build_visibility_condition(SavedSearch.owner_id),

@@ -81,6 +81,7 @@ def init_database(app: Flask, settings: Settings) -> None:
             "connect_timeout": 5,
             # Generic plans and JIT compilation both slow down the matching queries.
             "prepare_threshold": None,
+            # The default random_page_cost, 4, describes a rotating disk.
             "options": "-c jit=off -c random_page_cost=1.1 -c timezone=UTC",
         },
     }

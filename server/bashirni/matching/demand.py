@@ -7,7 +7,13 @@ from bashirni.matching.rule import compare_search_with_ad
 from bashirni.searches.models import SavedSearch
 
 
+def select_matching_search_ids(ad: AdOperands) -> Select[int]:
+    comparison = compare_search_with_ad(SearchOperands.from_columns(), ad)
+    return select(SavedSearch.id).where(comparison.is_match).correlate_except(SavedSearch)
+
+
 def select_matching_search_count(ad: AdOperands) -> Select[int]:
     """Build the count of searches that match `ad`; as a scalar subquery it correlates to `Ad`."""
-    comparison = compare_search_with_ad(SearchOperands.from_columns(), ad)
-    return select(func.count()).select_from(SavedSearch).where(comparison.is_match)
+    return select_matching_search_ids(ad).with_only_columns(
+        func.count(), maintain_column_froms=True
+    )

@@ -69,7 +69,7 @@ class SavedSearch(Base):
         self.criteria_changed_at = changed_at
 
 
-# Serves one ad against all searches. It includes every criterion, so a count reads no table page.
+# Serves one ad against all searches. It includes every criterion, for an index-only scan.
 Index(
     "ix_saved_search_criteria",
     SavedSearch.category,
@@ -81,5 +81,6 @@ Index(
     postgresql_include=[
         *(name for name in CRITERION_NAMES if name != "category"),
         "near_governorate_ids",
+        "id",
     ],
 )
