@@ -161,6 +161,14 @@ def upgrade() -> None:
         postgresql_where=sa.text("state = 'active'"),
     )
     op.create_index(
+        "ix_ad_car_criteria",
+        "ad",
+        ["make_id", "model_id", "price", "year", "mileage_km"],
+        unique=False,
+        postgresql_include=["governorate_id", "area_id", "owner_id", "published_at", "id"],
+        postgresql_where=sa.text("state = 'active' AND category = 'car'"),
+    )
+    op.create_index(
         op.f("ix_ad_category_price_property_type_rooms_year"),
         "ad",
         ["category", "price", "property_type", "rooms", "year"],
@@ -240,6 +248,14 @@ def upgrade() -> None:
         ["owner_id", "idempotency_key"],
         unique=True,
         postgresql_where=sa.text("idempotency_key IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_ad_property_criteria",
+        "ad",
+        ["property_type", "governorate_id", "rooms", "price"],
+        unique=False,
+        postgresql_include=["area_id", "owner_id", "published_at", "id"],
+        postgresql_where=sa.text("state = 'active' AND category = 'property'"),
     )
     op.create_index(
         op.f("ix_ad_updated_at"),
@@ -428,6 +444,7 @@ def upgrade() -> None:
             "year_max",
             "max_mileage_km",
             "near_governorate_ids",
+            "id",
         ],
     )
     op.create_index(op.f("ix_saved_search_owner_id"), "saved_search", ["owner_id"], unique=False)
@@ -776,6 +793,7 @@ def downgrade() -> None:
             "year_max",
             "max_mileage_km",
             "near_governorate_ids",
+            "id",
         ],
     )
     op.drop_table("saved_search")
@@ -786,6 +804,12 @@ def downgrade() -> None:
     op.drop_table("device_session")
     op.drop_index(
         op.f("ix_ad_updated_at"), table_name="ad", postgresql_where=sa.text("state = 'draft'")
+    )
+    op.drop_index(
+        "ix_ad_property_criteria",
+        table_name="ad",
+        postgresql_include=["area_id", "owner_id", "published_at", "id"],
+        postgresql_where=sa.text("state = 'active' AND category = 'property'"),
     )
     op.drop_index(
         op.f("ix_ad_owner_id_idempotency_key"),
@@ -840,6 +864,12 @@ def downgrade() -> None:
         table_name="ad",
         postgresql_include=[],
         postgresql_where=sa.text("state = 'active'"),
+    )
+    op.drop_index(
+        "ix_ad_car_criteria",
+        table_name="ad",
+        postgresql_include=["governorate_id", "area_id", "owner_id", "published_at", "id"],
+        postgresql_where=sa.text("state = 'active' AND category = 'car'"),
     )
     op.drop_index(
         op.f("ix_ad_area_id_property_type_rooms"),
