@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import CTE, delete, func, literal, select
+from sqlalchemy import CTE, any_, delete, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
 from bashirni.accounts.models import User
@@ -78,14 +78,15 @@ def record_matches(ad: Ad, job_created_at: datetime) -> Sequence[int]:
 
 
 def lock_matching_searches(ad: Ad, job_created_at: datetime) -> CTE:
-    # A locking scan cannot be index-only, so a subquery does the filtering.
+    # A locking scan cannot be index-only, so the filtering is in a subquery. ARRAY keeps the
+    # planner from merging the two.
     matching_ids = select_matching_search_ids(AdOperands.from_values(ad))
     return (
         select(SavedSearch.id, SavedSearch.owner_id, SavedSearch.alerts_on, User.alerts_enabled)
         .join(User, User.id == SavedSearch.owner_id)
         .join(Ad, Ad.id == ad.id)
         .where(
-            SavedSearch.id.in_(matching_ids),
+            SavedSearch.id == any_(func.array(matching_ids.scalar_subquery())),
             SavedSearch.owner_id != ad.owner_id,
             SavedSearch.criteria_changed_at <= job_created_at,
             build_visibility_condition(SavedSearch.owner_id),

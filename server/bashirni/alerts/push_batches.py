@@ -7,7 +7,7 @@ from datetime import datetime
 from functools import cache
 from typing import NamedTuple
 
-from sqlalchemy import and_, exists, select
+from sqlalchemy import exists, select
 
 from bashirni.accounts.models import DeviceSession, User
 from bashirni.ads.models import Ad
@@ -60,18 +60,29 @@ def load_push_batch(user_ids: Sequence[int]) -> PushBatch:
 
 def load_pending_ads(user_ids: Sequence[int]) -> dict[int, list[PendingAd]]:
     """Return each user's pending ads, oldest first, checked against the current state."""
-    has_matching_search = exists().where(
-        SavedSearch.owner_id == User.id, SavedSearch.alerts_on, ROW_IS_MATCH
+    # Subqueries rather than joins: pending_push fills and empties within a second, so its
+    # statistics are always stale, and a join planned from them can scan every ad and user.
+    is_deliverable = exists().where(
+        User.id == PendingPush.user_id,
+        User.alerts_enabled,
+        Ad.id == PendingPush.ad_id,
+        build_visibility_condition(PendingPush.user_id),
+        SavedSearch.owner_id == PendingPush.user_id,
+        SavedSearch.alerts_on,
+        ROW_IS_MATCH,
     )
-    is_deliverable = and_(
-        User.alerts_enabled, build_visibility_condition(User.id), has_matching_search
+    wait_start_time = select(build_push_wait_start(get_current_time())).where(
+        User.id == PendingPush.user_id
     )
     statement = (
-        select(User.id, PendingPush.id, Ad.id, PendingPush.completed_session_ids, is_deliverable)
-        .add_columns(build_push_wait_start(get_current_time()))
-        .select_from(PendingPush)
-        .join(User, User.id == PendingPush.user_id)
-        .join(Ad, Ad.id == PendingPush.ad_id)
+        select(
+            PendingPush.user_id,
+            PendingPush.id,
+            PendingPush.ad_id,
+            PendingPush.completed_session_ids,
+            is_deliverable,
+            wait_start_time.scalar_subquery(),
+        )
         .where(is_in_array(PendingPush.user_id, user_ids))
         .order_by(PendingPush.id)
     )

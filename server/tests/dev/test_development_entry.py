@@ -1,9 +1,11 @@
 import os
 import subprocess
 import sys
+from dataclasses import replace
 
 import pytest
 
+from bashirni.gateways.push import Platform, PushMessage
 from dev.app import create_app
 from dev.settings import SERVER_DIRECTORY, DevelopmentSettings
 from tests.accounts.sign_in_steps import PHONE, request_code, verify_code
@@ -30,6 +32,18 @@ def test_inspection_route_hides_the_code_from_other_computers(development_client
     )
 
     assert response.status_code == 404
+
+
+def test_push_route_answers_a_phone_on_the_network_with_its_own_pushes(development_client):
+    message = PushMessage("phone-token", Platform.IOS, 123, "عنوان", "نص", "ad-123")
+    push_gateway = development_client.application.extensions["gateways"].push
+    push_gateway.send([message, replace(message, token="other-token", ad_id=456)])
+
+    response = development_client.get(
+        "/dev/pushes?token=phone-token", environ_base={"REMOTE_ADDR": "192.0.2.1"}
+    )
+
+    assert [push["adId"] for push in response.json["items"]] == ["123"]
 
 
 def test_code_quotas_are_lifted(development_client):
