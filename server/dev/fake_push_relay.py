@@ -3,6 +3,7 @@
 import json
 import threading
 import time
+from contextlib import suppress
 from dataclasses import dataclass
 from http import HTTPStatus
 from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
@@ -111,10 +112,12 @@ class _RelayRequestHandler(BaseHTTPRequestHandler):
         status, reply = self.server.relay.handle_request(
             body["notifications"], self.headers["Authorization"]
         )
-        self.send_response(status)
-        self.send_header("Content-Type", "application/json")
-        self.end_headers()
-        self.wfile.write(json.dumps(reply).encode())
+        # A caller that timed out has closed the connection.
+        with suppress(ConnectionError):
+            self.send_response(status)
+            self.send_header("Content-Type", "application/json")
+            self.end_headers()
+            self.wfile.write(json.dumps(reply).encode())
 
     def log_message(self, format: str, *args: Any) -> None:
         """Suppress the access log."""

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
-from sqlalchemy import exists, literal, select
+from sqlalchemy import func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
 from bashirni.accounts.models import User
@@ -15,9 +15,12 @@ PUSH_WINDOW = timedelta(seconds=30)
 
 
 def find_due_user_ids(now: datetime, limit: int) -> Sequence[int]:
-    has_open_window = exists().where(PushWindow.user_id == User.id, PushWindow.next_push_at > now)
-    statement = select(User.id).where(
-        User.id.in_(select(PendingPush.user_id)), ~has_open_window, ~is_in_quiet_hours(now)
+    pending = select(PendingPush.user_id).distinct().subquery()
+    # Scalar subqueries make the cost proportional to the pending users; a join scans all users.
+    is_quiet = select(is_in_quiet_hours(now)).where(User.id == pending.c.user_id)
+    window_end = select(PushWindow.next_push_at).where(PushWindow.user_id == pending.c.user_id)
+    statement = select(pending.c.user_id).where(
+        func.coalesce(window_end.scalar_subquery(), now) <= now, ~is_quiet.scalar_subquery()
     )
     return db.session.scalars(statement.limit(limit)).all()
 

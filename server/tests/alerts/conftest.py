@@ -11,6 +11,7 @@ NOON_IN_KUWAIT = datetime(2027, 1, 10, 9, tzinfo=UTC)
 
 @pytest.fixture(autouse=True)
 def clock():
+    """Unlike the shared fixture it keeps running, because badges compare consecutive times."""
     with time_machine.travel(NOON_IN_KUWAIT.timestamp()) as traveller:
         yield traveller
 

@@ -12,6 +12,8 @@ from bashirni.accounts.models import User
 from bashirni.alerts import delivery
 from bashirni.alerts.backlog import get_oldest_pending_alert_age
 from bashirni.alerts.models import Alert
+from bashirni.alerts.push_windows import claim_users
+from bashirni.core.clock import get_current_time
 from bashirni.core.database import db
 from bashirni.matching.models import MatchRecord
 from bashirni.searches.models import SavedSearch
@@ -76,6 +78,19 @@ def test_sweep_recovers_a_lost_send_task(
 
     sweep_after(2)
 
+    assert list_pushed_ad_ids() == [ad_id]
+
+
+def test_push_of_a_sender_that_stopped_after_claiming_is_sent_when_the_lease_ends(
+    seeker, advertiser, tasks, sweep_after, list_pushed_ad_ids
+):
+    ad_id = int(publish_ad(advertiser)["id"])
+    tasks.run("alerts.match_ad", ad_id)
+    claim_users([seeker.user_id], get_current_time())
+
+    sweep_after(2)
+    assert list_pushed_ad_ids() == []
+    sweep_after(28)
     assert list_pushed_ad_ids() == [ad_id]
 
 

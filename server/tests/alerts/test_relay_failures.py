@@ -58,6 +58,7 @@ def test_repeat_after_a_timeout_has_the_same_collapse_id(
     newer_id = publish_and_deliver()
 
     relay.reply_delay_sec = 0
+    connect_to_relay(app, relay)
     sweep_after(30)
 
     first_push, repeated_push = relay.pushes
