@@ -1,0 +1,168 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildAd, buildMedia, priceGuidanceFixture } from '@/testing/adFixtures';
+import { createFakeServices } from '@/testing/fakeServices';
+import { userFixture } from '@/testing/fixtures';
+import { mockErrorResponse, mockResponse, TEST_API_URL } from '@/testing/mockServer';
+import { renderApp } from '@/testing/renderApp';
+
+import { toFormValues } from './adForm';
+import { NEW_AD_ENTRY, writeDraft } from './draftStorage';
+
+const { id, displayName, kind } = userFixture;
+const activeAd = buildAd({ advertiser: { id, displayName, kind } });
+const draftAd = { ...activeAd, state: 'draft' as const };
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function typeRent(text: string) {
+  fireEvent.changeText(await screen.findByLabelText('الإيجار الشهري'), text);
+}
+
+function openEditor(ad = draftAd as typeof activeAd) {
+  mockResponse('get', '/ads/10', ad);
+  mockResponse('put', '/ads/10/media-order', ad);
+  mockResponse('post', '/media', { id: '7', uploadUrl: `${TEST_API_URL}/upload` }, 201);
+  mockResponse('post', '/media/7/complete', buildMedia({ id: '7' }));
+  mockErrorResponse('get', '/ads/10/stats', 404, { code: 'not_found' });
+  return {
+    updates: mockResponse('patch', '/ads/10', ad),
+    publications: mockResponse('post', '/ads/10/publish', activeAd),
+    ...renderApp('/ads/10/edit', { isSignedIn: true }),
+  };
+}
+
+test('denied camera access is explained, with a link to the settings', async () => {
+  const { services } = renderApp('/ads/new', { isSignedIn: true });
+  services.media.requestPermission.mockResolvedValue(false);
+
+  await pressButton('التقط صورة');
+  await pressButton('افتح الإعدادات');
+
+  expect(screen.getByText('نحتاج إذن استخدام الكاميرا')).toBeOnTheScreen();
+  expect(services.linkOpener.openSystemSettings).toHaveBeenCalled();
+});
+
+test('typed text is there on the next visit', async () => {
+  const { services, unmount } = renderApp('/ads/new', { isSignedIn: true });
+  await typeRent('420');
+  unmount();
+
+  renderApp('/ads/new', { services });
+
+  expect(await screen.findByDisplayValue('420')).toBeOnTheScreen();
+});
+
+test('an interrupted draft that has since been published is not restored', async () => {
+  const services = createFakeServices();
+  const draft = {
+    idempotencyKey: 'key',
+    adId: '10',
+    values: toFormValues(draftAd),
+    mediaItems: [],
+  };
+  writeDraft(services.storage.drafts, NEW_AD_ENTRY, draft);
+  mockResponse('get', '/ads/10', activeAd);
+
+  renderApp('/ads/new', { isSignedIn: true, services });
+
+  expect(await screen.findByLabelText('الإيجار الشهري')).toHaveDisplayValue('');
+});
+
+test('starting over clears the restored draft', async () => {
+  const services = createFakeServices();
+  const draft = {
+    idempotencyKey: 'key',
+    adId: null,
+    values: toFormValues(draftAd),
+    mediaItems: [],
+  };
+  writeDraft(services.storage.drafts, NEW_AD_ENTRY, draft);
+  renderApp('/ads/new', { isSignedIn: true, services });
+
+  await pressButton('ابدأ من جديد');
+  await pressButton('احذف المسودة');
+
+  await waitFor(() => expect(screen.getByLabelText('الإيجار الشهري')).toHaveDisplayValue(''));
+});
+
+test('a tile shows the progress of its upload', async () => {
+  const { services } = openEditor();
+  services.media.uploadFile.mockImplementation((_uri, _url, { onProgress }) => {
+    onProgress(0.4);
+    return new Promise(() => {});
+  });
+
+  await pressButton('من الألبوم');
+
+  expect(await screen.findByText(/نرفع .40%/)).toBeOnTheScreen();
+});
+
+test('Publish waits for a running upload', async () => {
+  const { services, publications } = openEditor();
+  let finishUpload = () => {};
+  services.media.uploadFile.mockReturnValue(new Promise((resolve) => (finishUpload = resolve)));
+  await pressButton('من الألبوم');
+  await screen.findByText('نرفع');
+
+  await pressButton('انشر الإعلان');
+  await screen.findByText('ننتظر اكتمال الرفع');
+  expect(publications).toEqual([]);
+  await act(async () => finishUpload());
+
+  expect(await screen.findByText('إعلانك الآن في السوق')).toBeOnTheScreen();
+});
+
+test.each([
+  ['1', 'السعر أقل بكثير من المعتاد'],
+  ['3800', 'السعر أعلى بكثير من المعتاد'],
+])('a rent of %s is not published without confirmation', async (rent, expectedTitle) => {
+  mockResponse('get', '/price-guidance', { guidance: priceGuidanceFixture });
+  const { publications } = openEditor();
+  await typeRent(rent);
+
+  await pressButton('انشر الإعلان');
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  expect(publications).toEqual([]);
+});
+
+test('the unchanged price of a published ad is not questioned again', async () => {
+  mockResponse('get', '/price-guidance', { guidance: priceGuidanceFixture });
+  const { updates } = openEditor({ ...activeAd, price: 5 });
+
+  await pressButton('احفظ التعديلات');
+
+  expect(await screen.findByText('حفظنا التعديلات')).toBeOnTheScreen();
+  expect(updates).toMatchObject([{ body: { price: 5 } }]);
+});
+
+test('a refused description keeps the form and shows the cause', async () => {
+  openEditor();
+  mockErrorResponse('patch', '/ads/10', 422, {
+    code: 'invalid_input',
+    fieldErrors: { description: ['contains_phone_number'] },
+  });
+
+  await pressButton('انشر الإعلان');
+
+  expect(await screen.findAllByText(/احذف رقم هاتفك/)).not.toHaveLength(0);
+  expect(screen.getByDisplayValue(draftAd.description)).toBeOnTheScreen();
+});
+
+test('leaving a published ad with unsaved changes asks first', async () => {
+  openEditor(activeAd);
+  await typeRent('400');
+
+  await pressButton('رجوع');
+
+  expect(await screen.findByText('تخرج بدون حفظ؟')).toBeOnTheScreen();
+});
+
+test("another user's ad cannot be edited", async () => {
+  openEditor(buildAd());
+
+  expect(await screen.findByText('هذا الإعلان لم يعد متاحاً')).toBeOnTheScreen();
+});
