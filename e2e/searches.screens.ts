@@ -1,0 +1,171 @@
+import { expect, type Page, test } from '@playwright/test';
+
+import type { Schemas } from '@/api/types';
+
+import { createUser, guestApi, type TestUser } from './support/api';
+import { failRequests, openApp, setOffline, stallRequests } from './support/app';
+import { captureScreen } from './support/capture';
+import { createSearch, getSearchCard, HAWALLI_SEARCH } from './support/searches';
+
+const LONGEST_SEARCH: Schemas['SearchInput'] = {
+  category: 'car',
+  modelId: 'toyota-land-cruiser',
+  areaIds: ['salmiya', 'jabriya', 'mahboula'],
+  governorateIds: ['mubarak-al-kabeer', 'farwaniya'],
+  yearMin: 1980,
+  yearMax: 1981,
+  maxPrice: 9_999_999,
+  maxMileageKm: 2_000_000,
+};
+
+async function waitForText(page: Page, text: string | RegExp): Promise<void> {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+}
+
+async function createUserAtLimit(): Promise<TestUser> {
+  const user = await createUser();
+  for (let maxPrice = 1; maxPrice <= 20; maxPrice += 1) {
+    await createSearch(user, { category: 'car', maxPrice });
+  }
+  return user;
+}
+
+test('My Searches of a guest', async ({ page }) => {
+  await openApp(page, '/my-searches');
+  await waitForText(page, 'أنشئ طلبك الأول');
+  await captureScreen(page, 'my-searches-guest');
+});
+
+test('My Searches with the longest text, its menu, and offline', async ({ page }) => {
+  const user = await createUser();
+  await createSearch(user, { ...HAWALLI_SEARCH, alertsOn: false });
+  await createSearch(user, LONGEST_SEARCH);
+  await openApp(page, '/my-searches', user);
+  await waitForText(page, 'لاندكروزر');
+  await captureScreen(page, 'my-searches-longest');
+
+  await page
+    .getByRole('button', { name: /^خيارات/ })
+    .first()
+    .click();
+  await captureScreen(page, 'my-searches-menu');
+  await page.getByRole('button', { name: 'حذف الطلب' }).click();
+  await captureScreen(page, 'my-searches-delete');
+  await page.getByRole('button', { name: 'إلغاء' }).click();
+
+  await setOffline(page, true);
+  await captureScreen(page, 'my-searches-offline');
+  await getSearchCard(page).first().click();
+  await captureScreen(page, 'results-offline');
+});
+
+test('My Searches without searches', async ({ page }) => {
+  await openApp(page, '/my-searches', await createUser());
+  await waitForText(page, 'أنشئ طلبك الأول');
+  await captureScreen(page, 'my-searches-empty');
+});
+
+test('My Searches while loading', async ({ page }) => {
+  await stallRequests(page, '/searches');
+  await openApp(page, '/my-searches', await createUser());
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'my-searches-loading');
+});
+
+test('My Searches after an error', async ({ page }) => {
+  await failRequests(page, '/searches');
+  await openApp(page, '/my-searches', await createUser());
+  await waitForText(page, 'تعذّر التحميل');
+  await captureScreen(page, 'my-searches-error');
+});
+
+test('Search Editor', async ({ page }) => {
+  await openApp(page, '/searches/new');
+  await waitForText(page, 'قلها مرة واحدة');
+  await captureScreen(page, 'search-editor-empty');
+
+  await page.getByRole('button', { name: 'احفظ وبشّرني' }).click();
+  await waitForText(page, 'اختر نوع العقار');
+  await captureScreen(page, 'search-editor-invalid');
+
+  const sentenceField = page.getByRole('textbox', { name: 'طلبك في جملة' });
+  await sentenceField.fill('أبي شقة غرفتين بالسالمية أو الجابرية ما تتعدى ٤٠٠');
+  await page.getByRole('button', { name: 'عبّئ الطلب' }).click();
+  await waitForText(page, /مطابق\S* الآن/);
+  await captureScreen(page, 'search-editor-property');
+
+  await sentenceField.fill('لاندكروزر ٢٠١٨ وفوق بـ ١٥ ألف بفتحة سقف');
+  await page.getByRole('button', { name: 'عبّئ الطلب' }).click();
+  await waitForText(page, 'ما فهمنا:');
+  await captureScreen(page, 'search-editor-car');
+});
+
+test('Search Editor at the limit', async ({ page }) => {
+  await openApp(page, '/searches/new', await createUserAtLimit());
+  await waitForText(page, 'الحد الأعلى');
+  await captureScreen(page, 'search-editor-limit');
+});
+
+test('Results', async ({ page }) => {
+  const user = await createUser();
+  const search = await createSearch(user, { ...HAWALLI_SEARCH, maxPrice: 330 });
+  await openApp(page, `/searches/${search.id}`, user);
+  await expect(page.getByTestId('ad-card').first()).toBeVisible();
+  await captureScreen(page, 'results-matches');
+
+  await page.getByRole('tab', { name: /^قريب من طلبك/ }).click();
+  await captureScreen(page, 'results-near');
+});
+
+test('Results without ads', async ({ page }) => {
+  const user = await createUser();
+  const search = await createSearch(user, LONGEST_SEARCH);
+  await openApp(page, `/searches/${search.id}`, user);
+  await waitForText(page, 'لا إعلان مطابق حتى الآن');
+  await captureScreen(page, 'results-empty');
+});
+
+test('Results while loading', async ({ page }) => {
+  const user = await createUser();
+  const search = await createSearch(user, HAWALLI_SEARCH);
+  await stallRequests(page, `/searches/${search.id}/results`);
+  await openApp(page, `/searches/${search.id}`, user);
+  await waitForText(page, 'قريب من طلبك');
+  await captureScreen(page, 'results-loading');
+});
+
+test('Results after an error', async ({ page }) => {
+  const user = await createUser();
+  const search = await createSearch(user, HAWALLI_SEARCH);
+  await failRequests(page, `/searches/${search.id}/results`);
+  await openApp(page, `/searches/${search.id}`, user);
+  await waitForText(page, 'تعذّر التحميل');
+  await captureScreen(page, 'results-error');
+});
+
+test('Results of a deleted search', async ({ page }) => {
+  await openApp(page, '/searches/0', await createUser());
+  await waitForText(page, 'هذا الطلب غير موجود');
+  await captureScreen(page, 'results-missing');
+});
+
+async function openSimilarSearch(page: Page, user: TestUser): Promise<void> {
+  const [ad] = (await guestApi.get('/ads', { params: { category: 'car' } })).data.items;
+  await openApp(page, `/ads/${ad.id}`, user);
+  await page.getByRole('button', { name: /مشابه/ }).first().click();
+  await waitForText(page, /مطابق\S* الآن/);
+}
+
+test('Search for similar', async ({ page }) => {
+  await openSimilarSearch(page, await createUser());
+  await captureScreen(page, 'similar-search');
+
+  await page.getByRole('button', { name: 'أضف إلى طلباتي' }).click();
+  await waitForText(page, 'أضفناه إلى طلباتك');
+  await captureScreen(page, 'similar-search-added');
+});
+
+test('Search for similar at the limit', async ({ page }) => {
+  await openSimilarSearch(page, await createUserAtLimit());
+  await captureScreen(page, 'similar-search-limit');
+});
