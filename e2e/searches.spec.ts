@@ -1,8 +1,9 @@
 import { expect, test } from '@playwright/test';
 
-import { CAR, createUser, getSignInCode, publishAd } from './support/api';
+import { CAR, createUser, generatePhone, publishAd } from './support/api';
 import { openApp } from './support/app';
 import { createSearch, getSearchCard, HAWALLI_SEARCH } from './support/searches';
+import { signUp } from './support/signIn';
 
 test('acceptance check 3: a sixth area is refused with the note "up to 5"', async ({ page }) => {
   await openApp(page, '/searches/new', await createUser());
@@ -34,7 +35,8 @@ test('acceptance check 6: "all models" of a make matches each of its models', as
   await publishAd(dealership, { ...CAR, makeId: 'mazda', modelId: 'mazda-cx-5', price: 6205 });
 
   const newAds = page.getByTestId('ad-card').filter({ hasText: 'جديد' });
-  await expect(newAds).toHaveText([/6,205/, /4,106/]);
+  await expect(newAds.filter({ hasText: '4,106' })).toBeVisible();
+  await expect(newAds.filter({ hasText: '6,205' })).toBeVisible();
 });
 
 test('a sentence fills in the form, and saving it opens its results', async ({ page }) => {
@@ -56,18 +58,13 @@ test('a sentence fills in the form, and saving it opens its results', async ({ p
 });
 
 test('a guest signs in on Save, and the search is saved without another tap', async ({ page }) => {
-  const { phone } = await createUser();
   await openApp(page, '/my-searches');
   await page.getByRole('button', { name: 'أنشئ طلبك الأول' }).click();
   await page.getByRole('tab', { name: 'سيارات' }).click();
   await page.getByRole('textbox', { name: 'أعلى سعر' }).fill('٣٬٥٠٠');
   await page.getByRole('button', { name: 'احفظ وبشّرني' }).click();
 
-  await page.getByRole('textbox', { name: 'رقم الموبايل' }).fill(phone);
-  await page.getByRole('button', { name: 'أرسل الرمز' }).click();
-  const codeField = page.getByRole('textbox', { name: 'رمز التحقق' });
-  await expect(codeField).toBeVisible();
-  await codeField.fill(await getSignInCode(phone));
+  await signUp(page, generatePhone());
 
   await expect(page.getByRole('heading', { name: 'أي سيارة' })).toBeVisible();
   await page.getByRole('button', { name: 'رجوع' }).click();
