@@ -6,6 +6,7 @@ import { captureScreen } from './support/capture';
 import {
   createSearch,
   getSearchCard,
+  getVisibleAdCards,
   HAWALLI_SEARCH,
   refusePushPrompt,
   waitForPushToken,
@@ -35,7 +36,7 @@ test('a push, the inbox and a new result', async ({ page }) => {
 
   await page.getByRole('button', { name: 'رجوع' }).click();
   await getSearchCard(page).click();
-  await expect(page.getByTestId('ad-card').first()).toContainText('جديد');
+  await expect(getVisibleAdCards(page).first()).toContainText('جديد');
   await captureScreen(page, 'results-new');
 });
 

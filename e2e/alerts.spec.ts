@@ -6,6 +6,7 @@ import {
   createSearch,
   getPushedAdIds,
   getSearchCard,
+  getVisibleAdCards,
   grantPushPermissionInSettings,
   HAWALLI_SEARCH,
   refusePushPrompt,
@@ -81,7 +82,7 @@ test('opening the results marks the new ad and resets the badge', async ({ page 
   await expect(getSearchCard(page)).toContainText('1 جديد');
 
   await getSearchCard(page).click();
-  await expect(page.getByTestId('ad-card').filter({ hasText: 'جديد' })).toHaveText([/380/]);
+  await expect(getVisibleAdCards(page).filter({ hasText: 'جديد' })).toHaveText([/380/]);
   await page.getByRole('button', { name: 'رجوع' }).click();
 
   await expect(getSearchCard(page)).toContainText('لا جديد');
