@@ -9,7 +9,11 @@ module.exports = {
   roots: ['<rootDir>/src'],
   // Without this resolver Reanimated loads as an empty object.
   resolver: 'react-native-worklets/jest/resolver',
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // The entry that Metro uses. Worklets in the CommonJS build capture all of React Native.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+  },
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.tsx'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [

@@ -49,7 +49,9 @@ def format_car_name(ad: Ad) -> str:
     make_name = MAKES_BY_ID[ad.make_id].name_ar
     if ad.model_id == get_other_model_id(ad.make_id):
         return make_name
-    return f"{make_name} {MODELS_BY_ID[ad.model_id].name_ar}"
+    model_name = MODELS_BY_ID[ad.model_id].name_ar
+    # Some model names hold their make, such as "مازدا 6".
+    return model_name if make_name in model_name else f"{make_name} {model_name}"
 
 
 def get_property_type_name(ad: Ad) -> str:

@@ -9,7 +9,7 @@ function indexById<Entry extends CatalogEntry>(entries: Entry[]): Map<string, En
   return new Map(entries.map((entry) => [entry.id, entry]));
 }
 
-/** Some models have a Latin or numeric name, such as X5. */
+/** Some models have a Latin name, such as X5. */
 export function getDisplayName(entry: CatalogEntry | undefined): string {
   const name = entry?.nameAr ?? '';
   return /[A-Za-z0-9]/.test(name) ? isolateText(name) : name;
@@ -64,7 +64,9 @@ export class Catalog {
 
   /** The make and the model, or the make alone. */
   getCarName({ makeId, modelId }: CarSelection): string {
+    const makeName = this.getMakeName(makeId);
     const modelName = makeId === OTHER_MAKE_ID ? '' : this.getModelName(modelId);
-    return `${this.getMakeName(makeId)} ${modelName}`.trim();
+    // Some model names hold their make, such as مازدا 6.
+    return modelName.includes(makeName) ? modelName : `${makeName} ${modelName}`.trim();
   }
 }
