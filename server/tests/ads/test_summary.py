@@ -24,6 +24,7 @@ def test_property_title_has_the_arabic_plural(property_type, rooms, expected_tit
     ("make_id", "model_id", "expected_name"),
     [
         ("toyota", "toyota-camry", "تويوتا كامري"),
+        ("mazda", "mazda-6", "مازدا 6"),
         ("toyota", "toyota-other", "تويوتا"),
         ("other", "other-other", "سيارة"),
     ],
