@@ -13,7 +13,8 @@ export const adStrings = {
 export const priceGuidanceStrings = {
   title: 'مقارنة بالسوق',
   verdicts: { below: 'أقل من المعتاد', within: 'ضمن المعتاد', above: 'أعلى من المعتاد' },
-  median: (price: number) => `الوسط ${formatPrice(price)}`,
+  median: (price: number) => `متوسط السوق ${formatPrice(price)}`,
+  ownPrice: (price: number) => `هذا الإعلان ${formatPrice(price)}`,
   basis: (count: number) =>
     `السعر المعتاد حسب ${formatCount(count, {
       one: 'إعلان مشابه',

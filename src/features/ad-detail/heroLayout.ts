@@ -11,5 +11,5 @@ export const HEADER_HEIGHT = 56;
 /** The hero extends under the status bar. */
 export function useHeroHeight(): number {
   const { width } = useWindowDimensions();
-  return clamp(Math.round(width * 0.8), 240, 360) + useSafeAreaInsets().top;
+  return clamp(Math.round(width * 0.76), 240 + useSafeAreaInsets().top, 420);
 }

@@ -1,6 +1,8 @@
+import { View } from 'react-native';
+
 import { adStrings } from '@/i18n/ads';
 import { formatPrice } from '@/i18n/format';
-import { type TextVariant, textVariants } from '@/theme';
+import type { TextVariant } from '@/theme';
 import { Text } from '@/ui';
 
 import type { Ad } from '../types';
@@ -12,18 +14,13 @@ interface AdPriceProps {
 
 export function AdPrice({ ad: { price, category }, variant }: AdPriceProps) {
   return (
-    <Text variant={variant} className="shrink">
-      {price === null ? adStrings.noPrice : formatPrice(price)}
+    <View className="shrink flex-row flex-wrap items-center gap-x-1.5">
+      <Text variant={variant}>{price === null ? adStrings.noPrice : formatPrice(price)}</Text>
       {price !== null && category === 'property' && (
-        // A nested Text's line height would replace the amount's on a phone.
-        <Text
-          variant="detail"
-          color="muted"
-          style={{ lineHeight: textVariants[variant].lineHeight }}
-        >
-          {` ${adStrings.perMonth}`}
+        <Text variant="detail" color="muted" className="pt-1">
+          {adStrings.perMonth}
         </Text>
       )}
-    </Text>
+    </View>
   );
 }

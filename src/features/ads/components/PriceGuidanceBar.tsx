@@ -13,6 +13,17 @@ const VERDICT_TONES = {
   above: 'warning',
 } satisfies Record<string, Tone>;
 
+function LegendItem({ symbolClass, label }: { symbolClass: string; label: string }) {
+  return (
+    <View className="max-w-full flex-row items-center gap-1.5">
+      <View className={symbolClass} />
+      <Text variant="caption" color="secondary" className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
 interface PriceGuidanceBarProps {
   guidance: PriceGuidance;
   /** Null shows the range without a marker. */
@@ -27,14 +38,19 @@ export function PriceGuidanceBar({ guidance, price }: PriceGuidanceBarProps) {
     ({ start: `${getBarPositionPercent(value, guidance)}%` }) as const;
 
   return (
-    <View className="gap-2.5">
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text variant="bodyStrong">
-          {lowPrice === highPrice
-            ? formatPrice(lowPrice)
-            : strings.range(formatNumber(lowPrice), formatPrice(highPrice))}
+    <View className="gap-3">
+      <View>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="bodyStrong">
+            {lowPrice === highPrice
+              ? formatPrice(lowPrice)
+              : strings.range(formatNumber(lowPrice), formatPrice(highPrice))}
+          </Text>
+          {verdict && <Badge label={strings.verdicts[verdict]} tone={VERDICT_TONES[verdict]} />}
+        </View>
+        <Text variant="caption" color="muted">
+          {strings.basis(comparableCount)}
         </Text>
-        {verdict && <Badge label={strings.verdicts[verdict]} tone={VERDICT_TONES[verdict]} />}
       </View>
       <View aria-hidden className="h-5 justify-center">
         <View className="h-2 items-center rounded-full bg-line">
@@ -52,12 +68,13 @@ export function PriceGuidanceBar({ guidance, price }: PriceGuidanceBarProps) {
         )}
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-3">
-        <Text variant="caption" color="muted">
-          {strings.basis(comparableCount)}
-        </Text>
-        <Text variant="captionStrong" color="secondary">
-          {strings.median(medianPrice)}
-        </Text>
+        {price !== null && (
+          <LegendItem
+            symbolClass="size-3 rounded-full border-[3px] border-primary"
+            label={strings.ownPrice(price)}
+          />
+        )}
+        <LegendItem symbolClass="h-3 w-0.5 bg-primary" label={strings.median(medianPrice)} />
       </View>
     </View>
   );

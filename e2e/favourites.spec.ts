@@ -1,0 +1,35 @@
+import { expect, test } from '@playwright/test';
+
+import { createUser, generatePhone, publishAd } from './support/api';
+import { openApp } from './support/app';
+import { getButton, NISSAN_PATROL } from './support/marketplace';
+import { signUp } from './support/signIn';
+
+test("a guest's heart is saved after signing in, and the list shows a later price drop", async ({
+  page,
+}) => {
+  const owner = await createUser();
+  const ad = await publishAd(owner, { ...NISSAN_PATROL, price: 5200 });
+  await openApp(page, `/ads/${ad.id}`);
+  const saveResponse = page.waitForResponse(new RegExp(`/me/favourites/${ad.id}`));
+
+  await getButton(page, 'أضف إلى المفضلة').click();
+  await signUp(page, generatePhone());
+  await saveResponse;
+  await owner.api.patch(`/ads/${ad.id}`, { price: 4900 });
+  await getButton(page, 'رجوع').click();
+  await getButton(page, 'المفضلة').click();
+
+  await expect(page.getByTestId('ad-row')).toContainText('نزل 300 د.ك');
+});
+
+test('removing the last favourite empties the list', async ({ page }) => {
+  const seeker = await createUser();
+  const ad = await publishAd(await createUser(), NISSAN_PATROL);
+  await seeker.api.put(`/me/favourites/${ad.id}`);
+  await openApp(page, '/favourites', seeker);
+
+  await getButton(page, 'أزل من المفضلة').click();
+
+  await expect(page.getByText('مفضلتك فارغة')).toBeVisible();
+});

@@ -1,0 +1,42 @@
+import type { Locator, Page } from '@playwright/test';
+
+import type { Schemas } from '@/api/types';
+
+import { APARTMENT, CAR, guestApi } from './api';
+
+type Ad = Schemas['Ad'];
+
+export const JAHRA_APARTMENT = { ...APARTMENT, areaId: 'oyoun' };
+export const NISSAN_PATROL = {
+  ...CAR,
+  areaId: 'oyoun',
+  makeId: 'nissan',
+  modelId: 'nissan-patrol',
+};
+
+export function getButton(scope: Page | Locator, name: string): Locator {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export function getVisibleCards(page: Page): Locator {
+  return page.getByTestId('ad-card').filter({ visible: true });
+}
+
+export async function findDemoAd(
+  category: Ad['category'],
+  isMatch: (ad: Ad) => boolean,
+): Promise<Ad> {
+  let cursor: string | null = null;
+  do {
+    const adPage: Schemas['AdPage'] = (await guestApi.get('/ads', { params: { category, cursor } }))
+      .data;
+    const ad = adPage.items.find(isMatch);
+    if (ad) return ad;
+    cursor = adPage.nextCursor;
+  } while (cursor !== null);
+  throw new Error(`No ad of category=${category} satisfies isMatch.`);
+}
+
+export function isVideoFirst(ad: Ad): boolean {
+  return ad.media[0]?.kind === 'video';
+}
