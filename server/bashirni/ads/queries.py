@@ -19,11 +19,9 @@ def select_ads() -> Select[Ad]:
     return select(Ad).options(*AD_LOAD_OPTIONS)
 
 
-def fetch_ad_page(
-    statement: Select[*tuple[Any, ...]], cursor: str | None, *, cursor_field: str = "cursor"
-) -> Page[Any]:
+def fetch_ad_page(statement: Select[*tuple[Any, ...]], cursor: str | None) -> Page[Any]:
     """Return a page of published ads, newest first."""
-    return fetch_page(statement, (Ad.published_at, Ad.id), cursor, cursor_field=cursor_field)
+    return fetch_page(statement, (Ad.published_at, Ad.id), cursor)
 
 
 def get_visible_ad(ad_id: int, viewer_id: int | None) -> Ad:

@@ -30,18 +30,14 @@ def fetch_page(
     statement: Select[*tuple[Any, ...]],
     sort_columns: Sequence[SortColumn],
     cursor: str | None,
-    *,
-    cursor_field: str = "cursor",
 ) -> Page[Any]:
     """Return the page of `statement` that follows `cursor`, descending by `sort_columns`.
 
     The sort columns hold timestamps or bigints, and together they are unique. An item is the
-    selected entity, or a tuple when `statement` selects several. A damaged cursor raises a 422
-    that names `cursor_field`.
+    selected entity, or a tuple when `statement` selects several.
     """
     if cursor:
-        cursor_values = decode_cursor(cursor, sort_columns, cursor_field)
-        statement = statement.where(tuple_(*sort_columns) < tuple_(*cursor_values))
+        statement = statement.where(build_cursor_condition(sort_columns, cursor, "cursor"))
     rows = db.session.execute(
         statement.add_columns(*sort_columns)
         .order_by(*(column.desc() for column in sort_columns))
@@ -54,6 +50,13 @@ def fetch_page(
         items=[selection[0] if len(selection) == 1 else selection for selection in selections],
         next_cursor=encode_cursor(rows[PAGE_SIZE - 1][-key_length:]) if has_next_page else None,
     )
+
+
+def build_cursor_condition(
+    sort_columns: Sequence[SortColumn], cursor: str, cursor_field: str
+) -> ColumnElement[bool]:
+    """Select the rows that follow `cursor`. A damaged one raises a 422 naming `cursor_field`."""
+    return tuple_(*sort_columns) < tuple_(*decode_cursor(cursor, sort_columns, cursor_field))
 
 
 def encode_cursor(values: Sequence[datetime | int]) -> str:

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from bashirni.ads.models import Ad
 from bashirni.ads.visibility import build_visibility_condition
@@ -13,30 +13,33 @@ from bashirni.matching.models import MatchRecord
 from bashirni.matching.rule import ROW_IS_MATCH
 from bashirni.searches.models import SavedSearch
 
-
-def find_new_ad_ids(owner_id: int, search_ids: Sequence[int]) -> dict[int, list[int]]:
-    """Map each search id to the ads that matched since it was opened and that still match."""
-    new_ad_ids = (
-        select(MatchRecord.ad_id)
-        .join(Ad)
-        .where(
-            MatchRecord.search_id == SavedSearch.id,
-            MatchRecord.created_at > SavedSearch.last_opened_at,
-            build_visibility_condition(owner_id),
-            ROW_IS_MATCH,
-        )
-        .order_by(MatchRecord.created_at.desc())
-        .limit(MAX_RESULT_COUNT)
-        .correlate(SavedSearch)
-        .scalar_subquery()
+NEW_AD_IDS = (
+    select(MatchRecord.ad_id)
+    .join(Ad)
+    .where(
+        MatchRecord.search_id == SavedSearch.id,
+        MatchRecord.created_at > SavedSearch.last_opened_at,
+        build_visibility_condition(SavedSearch.owner_id),
+        ROW_IS_MATCH,
     )
-    statement = select(SavedSearch.id, func.array(new_ad_ids)).where(SavedSearch.id.in_(search_ids))
-    return dict(db.session.execute(statement).all())
+    .order_by(MatchRecord.created_at.desc())
+    .limit(MAX_RESULT_COUNT)
+    .correlate(SavedSearch)
+    .scalar_subquery()
+)
+SELECT_NEW_AD_IDS = select(SavedSearch.id, func.array(NEW_AD_IDS)).where(
+    SavedSearch.id.in_(bindparam("search_ids"))
+)
 
 
-def attach_new_counts(owner_id: int, searches: Sequence[SavedSearch]) -> list[dict[str, Any]]:
+def find_new_ad_ids(search_ids: Sequence[int]) -> dict[int, list[int]]:
+    """Map each search id to the ads that matched since it was opened and that still match."""
+    return dict(db.session.execute(SELECT_NEW_AD_IDS, {"search_ids": search_ids}).all())
+
+
+def attach_new_counts(searches: Sequence[SavedSearch]) -> list[dict[str, Any]]:
     """Return the fields of each search together with its `new_count`."""
-    ad_ids_by_search_id = find_new_ad_ids(owner_id, [search.id for search in searches])
+    ad_ids_by_search_id = find_new_ad_ids([search.id for search in searches])
     return [
         {
             **vars(search.get_criteria()),

@@ -3,7 +3,7 @@
 from dataclasses import dataclass, fields
 from typing import Any, Self
 
-from sqlalchemy import ColumnElement, cast, literal
+from sqlalchemy import ColumnElement, bindparam, cast, literal
 
 from bashirni.ads.models import Ad
 from bashirni.searches.criteria import SearchCriteria
@@ -21,13 +21,20 @@ class Operands:
         return cls(**{field.name: getattr(entity, field.name).expression for field in fields(cls)})
 
     @classmethod
-    def _bind_values(cls, source: object, model: type[Ad | SavedSearch]) -> Self:
-        def bind_value(name: str) -> Operand:
-            column_type = model.__table__.c[name].type
-            # Without the cast, PostgreSQL cannot infer the type of a parameter in IS NULL.
-            return cast(literal(getattr(source, name), column_type), column_type)
+    def _bind_parameters(cls, model: type[Ad | SavedSearch], source: Ad | None = None) -> Self:
+        """Without `source`, each parameter has its field's name and gets its value on execution."""
 
-        return cls(**{field.name: bind_value(field.name) for field in fields(cls)})
+        def bind_parameter(name: str) -> Operand:
+            column_type = model.__table__.c[name].type
+            parameter = (
+                bindparam(name, type_=column_type)
+                if source is None
+                else literal(getattr(source, name), column_type)
+            )
+            # Without the cast, PostgreSQL cannot infer the type of a parameter in IS NULL.
+            return cast(parameter, column_type)
+
+        return cls(**{field.name: bind_parameter(field.name) for field in fields(cls)})
 
 
 @dataclass(frozen=True)
@@ -50,7 +57,7 @@ class AdOperands(Operands):
 
     @classmethod
     def from_values(cls, ad: Ad) -> Self:
-        return cls._bind_values(ad, Ad)
+        return cls._bind_parameters(Ad, ad)
 
 
 @dataclass(frozen=True)
@@ -73,5 +80,10 @@ class SearchOperands(Operands):
         return cls._read_columns(SavedSearch)
 
     @classmethod
-    def from_values(cls, criteria: SearchCriteria) -> Self:
-        return cls._bind_values(criteria, SavedSearch)
+    def from_parameters(cls) -> Self:
+        """Return parameters, to be given the values of `get_search_parameters`."""
+        return cls._bind_parameters(SavedSearch)
+
+
+def get_search_parameters(criteria: SearchCriteria) -> dict[str, object]:
+    return {field.name: getattr(criteria, field.name) for field in fields(SearchOperands)}
