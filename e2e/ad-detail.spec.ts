@@ -48,6 +48,7 @@ test("acceptance check 7: Add saves a similar search at 110% of the ad's price",
   await getButton(page, 'ابحث عن مشابه').click();
   await getButton(page, 'أضف إلى طلباتي').click();
   await expect(page.getByText('أضفناه إلى طلباتك')).toBeVisible();
+  await getButton(page.getByRole('dialog'), 'إغلاق').click();
   await getButton(page, 'رجوع').click();
   await page.getByRole('tab', { name: 'طلباتي' }).click();
 
@@ -71,13 +72,18 @@ test('acceptance check 11: no ad response that another user receives has a phone
 }) => {
   const owner = await createUser({ kind: 'dealership' });
   const ad = await publishAd(owner, NISSAN_PATROL);
-  const detailResponse = page.waitForResponse(`${API_URL}/ads/${ad.id}`);
-  const listResponse = page.waitForResponse(`${API_URL}/ads?advertiserId=${ad.advertiser.id}`);
+  const viewer = await createUser();
 
-  await openApp(page, `/ads/${ad.id}`, await createUser());
-  await page.getByText('كل إعلاناته').click();
+  const [detailResponse] = await Promise.all([
+    page.waitForResponse(`${API_URL}/ads/${ad.id}`),
+    openApp(page, `/ads/${ad.id}`, viewer),
+  ]);
+  const [listResponse] = await Promise.all([
+    page.waitForResponse(`${API_URL}/ads?advertiserId=${ad.advertiser.id}`),
+    page.getByText('كل إعلاناته').click(),
+  ]);
 
-  for (const response of [await detailResponse, await listResponse]) {
+  for (const response of [detailResponse, listResponse]) {
     const body = await response.text();
     expect(body).toContain(ad.referenceNumber);
     expect(body).not.toMatch(new RegExp(`phone|${owner.phone}`, 'i'));

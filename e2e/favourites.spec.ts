@@ -1,21 +1,22 @@
 import { expect, test } from '@playwright/test';
 
-import { createUser, generatePhone, publishAd } from './support/api';
+import { createUser, publishAd } from './support/api';
 import { openApp } from './support/app';
 import { getButton, NISSAN_PATROL } from './support/marketplace';
-import { signUp } from './support/signIn';
+import { verifyPhone } from './support/signIn';
 
 test("a guest's heart is saved after signing in, and the list shows a later price drop", async ({
   page,
 }) => {
-  const owner = await createUser();
+  const [owner, seeker] = await Promise.all([createUser(), createUser()]);
   const ad = await publishAd(owner, { ...NISSAN_PATROL, price: 5200 });
   await openApp(page, `/ads/${ad.id}`);
-  const saveResponse = page.waitForResponse(new RegExp(`/me/favourites/${ad.id}`));
 
   await getButton(page, 'أضف إلى المفضلة').click();
-  await signUp(page, generatePhone());
-  await saveResponse;
+  await verifyPhone(page, seeker.phone);
+  await expect
+    .poll(async () => (await seeker.api.get('/me/favourite-ids')).data.adIds)
+    .toEqual([ad.id]);
   await owner.api.patch(`/ads/${ad.id}`, { price: 4900 });
   await getButton(page, 'رجوع').click();
   await getButton(page, 'المفضلة').click();

@@ -10,6 +10,11 @@ function getTouchPosition(event: GestureResponderEvent) {
   return { pageX, pageY };
 }
 
+function getPageClass(index: number, activeIndex: number): string {
+  if (index === activeIndex) return 'visible';
+  return index < activeIndex ? 'invisible translate-x-full' : 'invisible -translate-x-full';
+}
+
 /** Changes page on a touch swipe. Every page stays mounted and keeps its scroll position. */
 export function FakePager({ pageIndex, onPageChange, children }: PagerProps) {
   const touchStartRef = useRef({ pageX: 0, pageY: 0 });
@@ -26,14 +31,14 @@ export function FakePager({ pageIndex, onPageChange, children }: PagerProps) {
 
   return (
     <View
-      style={{ flex: 1 }}
+      className="flex-1 overflow-hidden"
       onTouchStart={(event) => (touchStartRef.current = getTouchPosition(event))}
       onTouchEnd={handleTouchEnd}
     >
       {children.map((page, index) => (
         <View
           key={index}
-          className={`absolute inset-0 ${index === pageIndex ? 'visible' : 'invisible'}`}
+          className={`absolute inset-0 transition-all duration-200 motion-reduce:transition-none ${getPageClass(index, pageIndex)}`}
         >
           {page}
         </View>
