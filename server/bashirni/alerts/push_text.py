@@ -3,8 +3,8 @@
 from bashirni.ads.models import Ad
 from bashirni.ads.summary import summarize_ad
 
-PUSH_TITLE = "أبشر! لقينا لك إعلانًا يطابق بحثك"
-MERGED_PUSH_TITLE = "أبشر! لقينا لك إعلانات تطابق بحثك"
+PUSH_TITLE = "أبشر! لقينا لك إعلانًا يطابق طلبك"
+MERGED_PUSH_TITLE = "أبشر! لقينا لك إعلانات تطابق طلبك"
 
 
 def format_push_text(newest_ad: Ad, other_ad_count: int) -> tuple[str, str]:
