@@ -4,7 +4,10 @@ The statements are built once, because building them takes about as long as runn
 select ids only, which keeps the filtering inside an index.
 """
 
-from sqlalchemy import BigInteger, bindparam, func, select
+from collections.abc import Sequence
+from typing import Any
+
+from sqlalchemy import BigInteger, Row, bindparam, func, select
 
 from bashirni.ads.models import Ad
 from bashirni.ads.visibility import build_visibility_condition
@@ -44,7 +47,7 @@ class Section:
         if cursor:
             is_after_cursor = build_cursor_condition(SORT_COLUMNS, cursor, self._cursor_field)
             statement = statement.where(is_after_cursor)
-        rows = db.session.execute(statement, parameters).all()
+        rows: Sequence[Row[Any, int]] = db.session.execute(statement, parameters).all()
         next_cursor = encode_cursor(rows[PAGE_SIZE - 1]) if len(rows) > PAGE_SIZE else None
         page = Page([row.id for row in rows[:PAGE_SIZE]], next_cursor)
         return page, self.count_ads(parameters) if cursor else len(rows)
