@@ -64,7 +64,7 @@ test('an ad is deleted after confirmation', async ({ page, advertiser }) => {
   await page.getByRole('button', { name: 'احذف الإعلان' }).click();
 
   await expect(page.getByText('عندك عقار أو سيارة؟ انشره')).toBeVisible();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   expect(await fetchOwnAds(advertiser)).toEqual([]);
 });
 

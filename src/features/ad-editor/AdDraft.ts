@@ -45,6 +45,7 @@ export class AdDraft {
   private readonly idempotencyKey: string;
   private adId: string | null;
   private values: AdFormValues;
+  private submission: Promise<Ad> | null = null;
   private hasChanged = false;
   private isClosed = false;
 
@@ -77,24 +78,22 @@ export class AdDraft {
   }
 
   /** Publishes a draft, or saves the changes to a published ad. It is safe to repeat. */
-  async submit(): Promise<Ad> {
-    await this.media.removeUnfinishedItems();
-    let ad = await this.saveToServer();
-    if (!this.isPublished) ad = (await apiClient.post<Ad>(`${getAdPath(ad.id)}/publish`)).data;
-    this.forget();
-    return ad;
+  submit(): Promise<Ad> {
+    this.submission = this.sendSubmission();
+    return this.submission;
   }
 
   async deleteDraft(): Promise<void> {
     if (this.adId !== null) await apiClient.delete(getAdPath(this.adId));
-    this.forget();
+    this.removeLocalCopy();
   }
 
   /** Call when the user leaves. Resolves to whether a draft was saved to My Ads. */
   async close(): Promise<boolean> {
+    if (this.submission) await Promise.allSettled([this.submission]);
     if (this.isClosed) return false;
     if (this.isPublished) {
-      this.forget();
+      this.removeLocalCopy();
       await this.media.removeUnfinishedItems();
       return false;
     }
@@ -107,6 +106,14 @@ export class AdDraft {
     await this.saveToServer();
     if (this.media.getItems().every(isReady)) removeDraft(drafts, this.adId);
     return true;
+  }
+
+  private async sendSubmission(): Promise<Ad> {
+    let ad = await this.saveToServer();
+    if (!this.isPublished) ad = (await apiClient.post<Ad>(`${getAdPath(ad.id)}/publish`)).data;
+    this.removeLocalCopy();
+    await this.media.removeUnfinishedItems();
+    return ad;
   }
 
   private async getAdId(): Promise<string> {
@@ -130,7 +137,7 @@ export class AdDraft {
     writeDraft(this.services.storage.drafts, this.entryName, draft);
   }
 
-  private forget(): void {
+  private removeLocalCopy(): void {
     this.isClosed = true;
     this.media.abortUploads();
     removeDraft(this.services.storage.drafts, this.entryName);

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { type PriceGuidance, usePriceGuidanceQuery } from '@/features/ads';
 import { useStoreChangedAd } from '@/features/my-ads';
@@ -48,6 +49,7 @@ export function useSubmitAd(draft: AdDraft, form: AdForm, fields: AdFields) {
       toast.showError(adEditorStrings.uploadFailedBeforeSave);
       return null;
     },
+    onMutate: () => Keyboard.dismiss(),
     onSuccess(ad) {
       if (ad) storeChangedAd(ad);
     },

@@ -1,6 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
+import type { PagedQuery } from '@/api';
 import { SignInPrompt, useIsSignedIn, useSignInGate } from '@/features/session';
 import { myAdsStrings } from '@/i18n/myAds';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
@@ -42,14 +43,14 @@ function NoAds({ filter: { state, referenceNumber }, onClearFilter, onPostAd }: 
 }
 
 /** A tab stays mounted, so returning to it would otherwise keep old counts. */
-function useRefetchOnFocus(query: { isStale: boolean; refetch: (options: object) => unknown }) {
+function useRefetchOnFocus(query: PagedQuery<unknown>['query']) {
   const queryRef = useRef(query);
   useEffect(() => {
     queryRef.current = query;
   });
   useFocusEffect(
     useCallback(() => {
-      if (queryRef.current.isStale) queryRef.current.refetch({ cancelRefetch: false });
+      if (queryRef.current.isStale) void queryRef.current.refetch({ cancelRefetch: false });
     }, []),
   );
 }

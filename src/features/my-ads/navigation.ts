@@ -6,14 +6,16 @@ export function goToMyAds(): void {
   router.dismissTo('/my-ads');
 }
 
+// Unlike push, navigate opens one screen for a double tap. Two editors would share one draft.
+
 export function openNewAd(): void {
-  router.push('/ads/new');
+  router.navigate('/ads/new');
 }
 
 export function openAdEditor(adId: string): void {
-  router.push(`${getAdPath(adId)}/edit`);
+  router.navigate(`${getAdPath(adId)}/edit`);
 }
 
 export function openAdStats(adId: string): void {
-  router.push(`${getAdPath(adId)}/stats`);
+  router.navigate(`${getAdPath(adId)}/stats`);
 }

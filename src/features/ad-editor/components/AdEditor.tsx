@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { View } from 'react-native';
 
 import { useIsOnline } from '@/api';
 import type { Ad } from '@/features/ads';
@@ -14,7 +15,8 @@ import { useSubmitAd } from '../useSubmitAd';
 import { DescriptionSection } from './DescriptionSection';
 import { CategorySelector, DetailsSection } from './DetailsSection';
 import { MediaSection } from './MediaSection';
-import { PriceConfirmationSheet, PriceSection } from './PriceSection';
+import { PriceConfirmationSheet } from './PriceConfirmationSheet';
+import { PriceSection } from './PriceSection';
 import { PublishedSummary } from './PublishedSummary';
 import { RestoredNotice } from './RestoredNotice';
 import { SubmitFooter } from './SubmitFooter';
@@ -43,6 +45,8 @@ export function AdEditor({ entryName, ad, onStartOver }: AdEditorProps) {
 
   if (submittedAd && !isPublished) return <PublishedSummary ad={submittedAd} />;
 
+  // The checked values must not change while submitting waits for an upload.
+  const fieldPointerEvents = submission.isSubmitting ? 'none' : 'auto';
   const sectionProps = { form, category: values.category };
   return (
     <>
@@ -58,15 +62,21 @@ export function AdEditor({ entryName, ad, onStartOver }: AdEditorProps) {
         }
       >
         {draft.isRestored && <RestoredNotice draft={draft} onStartOver={onStartOver} />}
-        {!isPublished && <CategorySelector form={form} />}
+        {!isPublished && (
+          <View pointerEvents={fieldPointerEvents}>
+            <CategorySelector form={form} />
+          </View>
+        )}
         <MediaSection list={draft.media} items={mediaItems} isPublished={isPublished} />
-        <DetailsSection {...sectionProps} />
-        <PriceSection
-          {...sectionProps}
-          price={fields.price ?? null}
-          guidance={submission.guidance}
-        />
-        <DescriptionSection {...sectionProps} />
+        <View pointerEvents={fieldPointerEvents} className="gap-4">
+          <DetailsSection {...sectionProps} />
+          <PriceSection
+            {...sectionProps}
+            price={fields.price ?? null}
+            guidance={submission.guidance}
+          />
+          <DescriptionSection {...sectionProps} />
+        </View>
       </ScrollContent>
       <PriceConfirmationSheet
         implausiblePrice={submission.implausiblePrice}

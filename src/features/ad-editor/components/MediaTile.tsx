@@ -30,7 +30,8 @@ function StatusOverlay({ item }: { item: MediaItem }) {
         {compact([mediaStrings.statuses[status], percentage]).join(' ')}
       </Text>
       {isInProgress(item) && (
-        <View className="h-1.5 w-full overflow-hidden rounded-full bg-scrim">
+        <View className="h-1.5 w-full overflow-hidden rounded-full">
+          <View className="absolute inset-0 bg-white opacity-30" />
           <View className="h-full rounded-full bg-white" style={{ width: `${progress * 100}%` }} />
         </View>
       )}

@@ -1,16 +1,13 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { type PriceGuidance, PriceGuidanceBar } from '@/features/ads';
 import type { Category } from '@/features/catalog';
-import { adEditorStrings } from '@/i18n/adEditor';
 import { priceGuidanceStrings } from '@/i18n/ads';
 import { commonStrings } from '@/i18n/common';
-import { Card, ConfirmSheet, Text } from '@/ui';
+import { Card, Text } from '@/ui';
 
 import { getFieldLabels } from '../adForm';
 import type { AdForm } from '../useAdDraft';
-import type { ImplausiblePrice } from '../useSubmitAd';
 import { FormNumberField } from './FormNumberField';
 
 interface PriceSectionProps {
@@ -38,34 +35,5 @@ export function PriceSection({ form, category, price, guidance }: PriceSectionPr
         </View>
       )}
     </Card>
-  );
-}
-
-interface PriceConfirmationSheetProps {
-  /** The sheet is open while this is set. */
-  implausiblePrice: ImplausiblePrice | null;
-  onConfirm: () => void;
-  onClose: () => void;
-}
-
-export function PriceConfirmationSheet({
-  implausiblePrice,
-  ...handlers
-}: PriceConfirmationSheetProps) {
-  // The text stays while the sheet slides away.
-  const [shownPrice, setShownPrice] = useState(implausiblePrice);
-  if (implausiblePrice && implausiblePrice !== shownPrice) setShownPrice(implausiblePrice);
-  if (!shownPrice) return null;
-
-  const { price, medianPrice } = shownPrice;
-  return (
-    <ConfirmSheet
-      {...handlers}
-      isOpen={implausiblePrice !== null}
-      title={price < medianPrice ? adEditorStrings.lowPriceTitle : adEditorStrings.highPriceTitle}
-      message={adEditorStrings.implausiblePrice(price, medianPrice)}
-      confirmLabel={adEditorStrings.confirmPrice}
-      cancelLabel={adEditorStrings.correctPrice}
-    />
   );
 }
