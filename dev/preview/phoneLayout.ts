@@ -8,6 +8,7 @@ const PHONE_CSS = `
   [role='switch'] > [aria-hidden]:last-child { transform: scaleX(-1); }
   input, textarea { outline: none; }
   * { scrollbar-width: none; }
+  html, body { overscroll-behavior: none; }
   body { background: #2b2b2b; }
   #root { max-width: 430px; margin: 0 auto; overflow: hidden; }
 `;

@@ -6,6 +6,12 @@ export function goBack(): void {
   else router.replace('/');
 }
 
+/** Closes every pushed screen and selects a tab. `router.dismissTo` would keep the current tab. */
+export function goToTab(path: '/' | '/my-searches' | '/my-ads'): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate(path);
+}
+
 export function goToMarketplace(): void {
-  router.dismissTo('/');
+  goToTab('/');
 }
