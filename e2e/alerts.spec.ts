@@ -116,7 +116,7 @@ test('quiet hours are saved to the account', async ({ page }) => {
 
   await page.getByRole('switch', { name: /وقت الهدوء/ }).click();
   await page.getByRole('button', { name: /^ينتهي/ }).click();
-  await page.getByRole('radio', { name: '9:00 ص' }).click();
+  await page.getByRole('radiogroup', { name: 'صباحاً' }).getByRole('radio', { name: '9' }).click();
 
   await expect
     .poll(async () => (await user.api.get('/me')).data)

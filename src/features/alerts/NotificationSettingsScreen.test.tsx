@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { userFixture } from '@/testing/fixtures';
 import { mockNetworkFailure, mockResponse } from '@/testing/mockServer';
@@ -58,6 +58,7 @@ test('the start of quiet hours cannot equal their end', async () => {
 
   fireEvent.press(await screen.findByText('يبدأ'));
 
-  await screen.findByRole('radio', { name: '6:00 ص' });
-  expect(screen.queryByRole('radio', { name: '7:00 ص' })).toBeNull();
+  const morningHours = within(await screen.findByLabelText('صباحاً'));
+  expect(morningHours.getByRole('radio', { name: '6' })).toBeOnTheScreen();
+  expect(morningHours.queryByRole('radio', { name: '7' })).toBeNull();
 });

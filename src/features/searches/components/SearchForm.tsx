@@ -94,7 +94,7 @@ export function SearchForm(props: SearchFormProps) {
           onChange={(newCategory) => form.setValue('category', newCategory, { shouldDirty: true })}
         />
         <Card
-          className="px-4 pt-4"
+          className="gap-1 px-4 pt-4"
           onLayout={(event) => (fieldsOffsetRef.current = event.nativeEvent.layout.y)}
         >
           {category === 'car' ? <CarSearchFields /> : <PropertySearchFields />}
