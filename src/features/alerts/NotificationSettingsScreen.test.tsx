@@ -27,7 +27,9 @@ test('a switch reverts when its request fails', async () => {
   fireEvent.press(await screen.findByRole('switch', { name: /تنبيهات الطلبات/ }));
 
   await screen.findByText(/لا يوجد اتصال/);
-  await waitFor(() => expect(screen.getByRole('switch', { name: /تنبيهات الطلبات/ })).toBeChecked());
+  await waitFor(() =>
+    expect(screen.getByRole('switch', { name: /تنبيهات الطلبات/ })).toBeChecked(),
+  );
 });
 
 test('each search has its own switch', async () => {
