@@ -22,7 +22,7 @@ export const summaryStrings = {
 export const mySearchesStrings = {
   add: 'طلب جديد',
   emptyTitle: 'قل لنا ماذا تريد مرة واحدة',
-  emptyMessage: 'شقة أو سيارة، حدّد مواصفاتها ونبشّرك أول ما ينزل إعلان يطابقها.',
+  emptyMessage: 'حدّد الشقة أو السيارة، ونبشّرك أول ما تنزل.',
   create: 'أنشئ طلبك الأول',
   alertsOn: 'التنبيه شغّال',
   alertsOff: 'التنبيه متوقف',

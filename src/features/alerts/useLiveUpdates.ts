@@ -1,4 +1,9 @@
-import { focusManager, useQueryClient } from '@tanstack/react-query';
+import {
+  focusManager,
+  type QueryClient,
+  type QueryKey,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { io } from 'socket.io-client';
 
@@ -12,6 +17,12 @@ function useIsInForeground(): boolean {
   return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
 }
 
+async function restartQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  // Invalidation alone lets a query's first request finish, and its response may predate the event.
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
 /** Refetches badges, results and the inbox when the server reports that they changed. */
 export function useLiveUpdates(sessionToken: string): void {
   const { apiUrl } = useServices();
@@ -23,8 +34,8 @@ export function useLiveUpdates(sessionToken: string): void {
     if (!isInForeground || !isOnline) return;
 
     function refetchAlertData() {
-      void queryClient.invalidateQueries({ queryKey: searchKeys.all });
-      void queryClient.invalidateQueries({ queryKey: alertKeys.all });
+      void restartQueries(queryClient, searchKeys.all);
+      void restartQueries(queryClient, alertKeys.all);
     }
 
     const socket = io(apiUrl, { transports: ['websocket'], auth: { token: sessionToken } });
