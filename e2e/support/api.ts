@@ -8,7 +8,10 @@ import type { Schemas } from '@/api/types';
 
 import { API_URL } from './addresses';
 
-export const PHOTO_PATH = path.join(__dirname, '../../assets/icon.png');
+export const PHOTO_PATH = path.join(
+  __dirname,
+  '../../server/dev/demo/images/property/living-room-sea-view.webp',
+);
 
 export const DEMO_SEEKER_PHONE = '50000001';
 export const DEMO_DEALERSHIP_PHONE = '50000002';
@@ -75,7 +78,9 @@ export async function publishAd(
     const photo = await readFile(photoPath);
     const upload = (await api.post('/media', { adId, kind: 'photo', sizeBytes: photo.length }))
       .data;
-    await guestApi.put(upload.uploadUrl, photo, { headers: { 'Content-Type': 'image/png' } });
+    await guestApi.put(upload.uploadUrl, photo, {
+      headers: { 'Content-Type': 'application/octet-stream' },
+    });
     await api.post(`/media/${upload.id}/complete`);
   }
   return (await api.post(`/ads/${adId}/publish`)).data;

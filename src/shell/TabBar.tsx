@@ -1,11 +1,12 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTotalNewCount } from '@/features/searches/queries';
 import { commonStrings } from '@/i18n/common';
 import { formatCappedCount } from '@/i18n/format';
 import { playSelectionHaptic } from '@/lib/haptics';
-import { shadows } from '@/theme';
+import { shadows, useTheme } from '@/theme';
 import { CountBadge, Icon, Text, Touchable, useBottomInset } from '@/ui';
 
 export const TAB_BAR_HEIGHT = 60;
@@ -39,13 +40,14 @@ function TabButton({ tab, isSelected, badgeCount, onPress }: TabButtonProps) {
       <Text variant="captionStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {tab.label}
       </Text>
-      <CountBadge count={badgeCount} className="absolute start-1/2 top-0 ms-1" />
+      <CountBadge count={badgeCount} className="absolute start-1/2 top-0 ms-2" />
     </Touchable>
   );
 }
 
 export function TabBar({ state, navigation }: BottomTabBarProps) {
-  const bottom = useBottomInset();
+  const bottomInset = useBottomInset();
+  const { colors } = useTheme();
   const newCount = useTotalNewCount();
 
   function selectTab(index: number) {
@@ -58,7 +60,18 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   }
 
   return (
-    <View pointerEvents="box-none" className="absolute inset-x-4 items-center" style={{ bottom }}>
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-0 bottom-0 items-center px-4"
+      style={{ paddingBottom: bottomInset }}
+    >
+      {/* Fades the rows that scroll past, which would otherwise show around the pill. */}
+      <LinearGradient
+        pointerEvents="none"
+        colors={[`${colors.page}00`, colors.page]}
+        locations={[0, 0.8]}
+        style={StyleSheet.absoluteFill}
+      />
       <View
         role="tablist"
         style={[shadows.floating, { height: TAB_BAR_HEIGHT }]}
