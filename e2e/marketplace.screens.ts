@@ -2,9 +2,10 @@ import { expect, test } from '@playwright/test';
 
 import { failRequests, openApp, setOffline, stallRequests } from './support/app';
 import { captureScreen } from './support/capture';
-import { findDemoAd, getButton, getVisibleCards } from './support/marketplace';
+import { findDemoAd, getButton, getVisibleCards, showOnlyDemoAds } from './support/marketplace';
 
 test('marketplace', async ({ page }) => {
+  await showOnlyDemoAds(page);
   await openApp(page, '/');
   await expect(getVisibleCards(page).first()).toBeVisible();
   await captureScreen(page, 'marketplace');

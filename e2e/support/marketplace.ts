@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import type { Schemas } from '@/api/types';
 
+import { API_URL } from './addresses';
 import { APARTMENT, CAR, guestApi } from './api';
 
 type Ad = Schemas['Ad'];
@@ -22,6 +23,20 @@ export function getVisibleCards(page: Page): Locator {
   return page.getByTestId('ad-card').filter({ visible: true });
 }
 
+/** Tests publish their ads with the square PHOTO_PATH, and no demo image is square. */
+function isDemoAd({ media: [cover] }: Ad): boolean {
+  return cover?.width !== cover?.height;
+}
+
+/** Removes the ads of concurrent tests from Marketplace's responses. */
+export async function showOnlyDemoAds(page: Page): Promise<void> {
+  await page.route(`${API_URL}/ads?*`, async (route) => {
+    const response = await route.fetch();
+    const adPage: Schemas['AdPage'] = await response.json();
+    await route.fulfill({ response, json: { ...adPage, items: adPage.items.filter(isDemoAd) } });
+  });
+}
+
 export async function findDemoAd(
   category: Ad['category'],
   isMatch: (ad: Ad) => boolean,
@@ -30,7 +45,7 @@ export async function findDemoAd(
   do {
     const adPage: Schemas['AdPage'] = (await guestApi.get('/ads', { params: { category, cursor } }))
       .data;
-    const ad = adPage.items.find(isMatch);
+    const ad = adPage.items.filter(isDemoAd).find(isMatch);
     if (ad) return ad;
     cursor = adPage.nextCursor;
   } while (cursor !== null);

@@ -7,7 +7,7 @@ export const adDetailStrings = {
   details: 'التفاصيل',
   referenceNumber: 'رقم الإعلان',
   advertiser: 'المعلن',
-  advertiserAds: 'كل إعلاناته',
+  advertiserAds: 'شاهد كل إعلاناته',
   whatsApp: 'واتساب',
   searchSimilar: 'ابحث عن مشابه',
   depositWarning: 'لسلامتك، لا تدفع عربوناً قبل المعاينة.',

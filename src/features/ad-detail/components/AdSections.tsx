@@ -30,20 +30,24 @@ function PriceGuidanceSection({ ad }: { ad: Ad }) {
 
 /** A dealership's row opens the list of its ads. */
 function AdvertiserRow({ advertiser }: Pick<Ad, 'advertiser'>) {
-  const identity = <AdvertiserIdentity advertiser={advertiser} />;
   if (advertiser.kind !== 'dealership') {
-    return <View className={ADVERTISER_ROW_CLASS}>{identity}</View>;
+    return (
+      <View className={ADVERTISER_ROW_CLASS}>
+        <AdvertiserIdentity advertiser={advertiser} />
+      </View>
+    );
   }
   return (
     <Touchable
       onPress={() => router.push(`/advertisers/${advertiser.id}`)}
       className={ADVERTISER_ROW_CLASS}
     >
-      {identity}
-      <Text variant="label" color="accent" maxFontSizeMultiplier={1.3} className="ms-2">
-        {adDetailStrings.advertiserAds}
-      </Text>
-      <Icon name={directionalIcons.next} size={16} color="accent" />
+      <AdvertiserIdentity advertiser={advertiser}>
+        <Text variant="label" color="accent">
+          {adDetailStrings.advertiserAds}
+        </Text>
+      </AdvertiserIdentity>
+      <Icon name={directionalIcons.next} size={18} color="muted" />
     </Touchable>
   );
 }

@@ -1,15 +1,17 @@
 import { router } from 'expo-router';
-import { useCallback, useState } from 'react';
-import { FlatList, Pressable, useWindowDimensions, View, type ViewToken } from 'react-native';
+import { useState } from 'react';
+import { Pressable, View } from 'react-native';
 
 import { type Ad, AdCover, getAdPath, type Media, MediaImage } from '@/features/ads';
 import { galleryStrings } from '@/i18n/adDetail';
+import { useServices } from '@/services/ServicesContext';
 import { Badge } from '@/ui';
 
 import { HERO_CONTROLS_OFFSET, useHeroHeight } from '../heroLayout';
 import { VideoSlide } from './VideoSlide';
 
-const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 60 };
+/** On each side of the active slide. */
+const PRELOADED_SLIDE_COUNT = 1;
 
 function PageIndicator({ media, activeIndex }: { media: Media[]; activeIndex: number }) {
   return (
@@ -43,14 +45,10 @@ interface MediaHeroProps {
 
 export function MediaHero({ ad, isVisible }: MediaHeroProps) {
   const height = useHeroHeight();
-  const [width, setWidth] = useState(useWindowDimensions().width);
-  const [activeIndex, setActiveIndex] = useState(0);
-
-  // Viewability gives the same index in both layout directions, unlike the scroll offset.
-  const updateActiveIndex = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
-    const index = viewableItems[0]?.index;
-    if (typeof index === 'number') setActiveIndex(index);
-  }, []);
+  const { Pager } = useServices();
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  // A refetch may return fewer items than the cached ad had.
+  const activeIndex = Math.min(selectedIndex, ad.media.length - 1);
 
   function renderSlide(media: Media, index: number) {
     if (media.kind === 'video') {
@@ -63,32 +61,25 @@ export function MediaHero({ ad, isVisible }: MediaHeroProps) {
         onPress={() => router.push(`${getAdPath(ad.id)}/gallery?mediaId=${media.id}`)}
         className="flex-1"
       >
-        <MediaImage media={media} isFullSize />
+        {Math.abs(index - activeIndex) <= PRELOADED_SLIDE_COUNT && (
+          <MediaImage media={media} isFullSize />
+        )}
       </Pressable>
     );
   }
 
   return (
-    <View
-      className="bg-inset"
-      style={{ height }}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-    >
+    <View className="bg-inset" style={{ height }}>
       {ad.media.length === 0 ? (
         <AdCover ad={ad} className="flex-1" />
       ) : (
-        <FlatList
-          horizontal
-          pagingEnabled
-          showsHorizontalScrollIndicator={false}
-          data={ad.media}
-          keyExtractor={(media) => media.id}
-          renderItem={({ item, index }) => (
-            <View style={{ width, height }}>{renderSlide(item, index)}</View>
-          )}
-          viewabilityConfig={VIEWABILITY_CONFIG}
-          onViewableItemsChanged={updateActiveIndex}
-        />
+        <Pager pageIndex={activeIndex} onPageChange={setSelectedIndex}>
+          {ad.media.map((media, index) => (
+            <View key={media.id} className="flex-1">
+              {renderSlide(media, index)}
+            </View>
+          ))}
+        </Pager>
       )}
       {ad.media.length > 1 && <PageIndicator media={ad.media} activeIndex={activeIndex} />}
     </View>

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { catalogStrings } from '@/i18n/catalog';
@@ -6,7 +7,10 @@ import { Avatar, Text } from '@/ui';
 
 import type { Ad } from '../types';
 
-export function AdvertiserIdentity({ advertiser }: Pick<Ad, 'advertiser'>) {
+export function AdvertiserIdentity({
+  advertiser,
+  children,
+}: PropsWithChildren<Pick<Ad, 'advertiser'>>) {
   const { displayName, kind } = advertiser;
   return (
     <View className="flex-1 flex-row items-center gap-3">
@@ -16,6 +20,7 @@ export function AdvertiserIdentity({ advertiser }: Pick<Ad, 'advertiser'>) {
         <Text variant="detail" color="muted">
           {catalogStrings.advertiserKinds[kind ?? 'private']}
         </Text>
+        {children}
       </View>
     </View>
   );
