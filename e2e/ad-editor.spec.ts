@@ -189,6 +189,10 @@ test('a price far below comparable ads needs confirmation', async ({
   await getPublishButton(page).click();
   await expect(page.getByRole('dialog', { name: 'السعر أقل بكثير من المعتاد' })).toBeVisible();
   expect(await fetchOwnAds(advertiser)).toMatchObject([{ state: 'draft' }]);
+  await page.getByRole('button', { name: 'أعدّل السعر' }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByRole('textbox', { name: 'السعر' })).toBeFocused();
+  await getPublishButton(page).click();
   await page.getByRole('button', { name: 'السعر صحيح، تابع' }).click();
 
   await expectPublished(page);

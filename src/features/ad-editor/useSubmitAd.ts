@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { type PriceGuidance, usePriceGuidanceQuery } from '@/features/ads';
@@ -29,6 +29,12 @@ export function useSubmitAd(draft: AdDraft, form: AdForm, fields: AdFields) {
   const storeChangedAd = useStoreChangedAd();
   const guidanceQuery = usePriceGuidanceQuery(fields);
   const [implausiblePrice, setImplausiblePrice] = useState<ImplausiblePrice | null>(null);
+  const [isCorrectingPrice, setIsCorrectingPrice] = useState(false);
+
+  // A closing sheet dismisses the keyboard in an effect, so the focus must come after it.
+  useEffect(() => {
+    if (isCorrectingPrice) form.setFocus('price');
+  }, [isCorrectingPrice, form]);
 
   async function findImplausiblePrice(): Promise<ImplausiblePrice | null> {
     const { price } = fields;
@@ -49,7 +55,10 @@ export function useSubmitAd(draft: AdDraft, form: AdForm, fields: AdFields) {
       toast.showError(adEditorStrings.uploadFailedBeforeSave);
       return null;
     },
-    onMutate: () => Keyboard.dismiss(),
+    onMutate() {
+      Keyboard.dismiss();
+      setIsCorrectingPrice(false);
+    },
     onSuccess(ad) {
       if (ad) storeChangedAd(ad);
     },
@@ -67,6 +76,9 @@ export function useSubmitAd(draft: AdDraft, form: AdForm, fields: AdFields) {
     isSubmitting: mutation.isPending,
     submitAd: () => mutation.mutate({ isPriceConfirmed: false }),
     confirmPrice: () => mutation.mutate({ isPriceConfirmed: true }),
-    dismissPriceQuestion: () => setImplausiblePrice(null),
+    correctPrice() {
+      setImplausiblePrice(null);
+      setIsCorrectingPrice(true);
+    },
   };
 }

@@ -81,7 +81,7 @@ export function AdEditor({ entryName, ad, onStartOver }: AdEditorProps) {
       <PriceConfirmationSheet
         implausiblePrice={submission.implausiblePrice}
         onConfirm={submission.confirmPrice}
-        onClose={submission.dismissPriceQuestion}
+        onClose={submission.correctPrice}
       />
       {isPublished && ad && (
         <DiscardGuard

@@ -85,15 +85,15 @@ function CarFields({ form }: { form: AdForm }) {
           name="year"
           label={labels.year}
           placeholder={adEditorStrings.example('2021')}
-          className="flex-[2]"
+          className="flex-1"
         />
         <FormNumberField
           form={form}
           name="mileageKm"
           label={labels.mileage}
-          placeholder={adEditorStrings.example('60,000')}
+          placeholder={adEditorStrings.example('60000')}
           unit={commonStrings.kilometre}
-          className="flex-[3]"
+          className="flex-1"
         />
       </View>
       <CarPicker

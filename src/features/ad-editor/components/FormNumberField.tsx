@@ -18,6 +18,7 @@ export function FormNumberField({ form, name, ...props }: FormNumberFieldProps) 
       render={({ field, fieldState }) => (
         <NumberField
           {...props}
+          ref={field.ref}
           value={field.value}
           onChangeText={field.onChange}
           onBlur={field.onBlur}
