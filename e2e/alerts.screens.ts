@@ -3,10 +3,10 @@ import { expect, test } from '@playwright/test';
 import { APARTMENT, createUser, DEMO_SEEKER_PHONE, publishAd, signIn } from './support/api';
 import { failRequests, openApp, stallRequests } from './support/app';
 import { captureScreen } from './support/capture';
+import { getVisibleCards } from './support/marketplace';
 import {
   createSearch,
   getSearchCard,
-  getVisibleAdCards,
   HAWALLI_SEARCH,
   refusePushPrompt,
   waitForPushToken,
@@ -36,7 +36,7 @@ test('a push, the inbox and a new result', async ({ page }) => {
 
   await page.getByRole('button', { name: 'رجوع' }).click();
   await getSearchCard(page).click();
-  await expect(getVisibleAdCards(page).first()).toContainText('جديد');
+  await expect(getVisibleCards(page).first()).toContainText('جديد');
   await captureScreen(page, 'results-new');
 });
 

@@ -2,11 +2,11 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { APARTMENT, createUser, publishAd } from './support/api';
 import { openApp } from './support/app';
+import { getVisibleCards } from './support/marketplace';
 import {
   createSearch,
   getPushedAdIds,
   getSearchCard,
-  getVisibleAdCards,
   grantPushPermissionInSettings,
   HAWALLI_SEARCH,
   refusePushPrompt,
@@ -82,7 +82,7 @@ test('opening the results marks the new ad and resets the badge', async ({ page 
   await expect(getSearchCard(page)).toContainText('1 جديد');
 
   await getSearchCard(page).click();
-  await expect(getVisibleAdCards(page).filter({ hasText: 'جديد' })).toHaveText([/380/]);
+  await expect(getVisibleCards(page).filter({ hasText: 'جديد' })).toHaveText([/380/]);
   await page.getByRole('button', { name: 'رجوع' }).click();
 
   await expect(getSearchCard(page)).toContainText('لا جديد');

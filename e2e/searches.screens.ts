@@ -5,7 +5,8 @@ import type { Schemas } from '@/api/types';
 import { createUser, guestApi, type TestUser } from './support/api';
 import { failRequests, openApp, setOffline, stallRequests } from './support/app';
 import { captureScreen } from './support/capture';
-import { createSearch, getSearchCard, getVisibleAdCards, HAWALLI_SEARCH } from './support/searches';
+import { getVisibleCards } from './support/marketplace';
+import { createSearch, getSearchCard, HAWALLI_SEARCH } from './support/searches';
 
 const LONGEST_SEARCH: Schemas['SearchInput'] = {
   category: 'car',
@@ -110,7 +111,7 @@ test('Results', async ({ page }) => {
   const user = await createUser();
   const search = await createSearch(user, { ...HAWALLI_SEARCH, maxPrice: 330 });
   await openApp(page, `/searches/${search.id}`, user);
-  await expect(getVisibleAdCards(page).first()).toBeVisible();
+  await expect(getVisibleCards(page).first()).toBeVisible();
   await captureScreen(page, 'results-matches');
 
   await page.getByRole('tab', { name: /^قريب من طلبك/ }).click();

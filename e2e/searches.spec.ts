@@ -2,7 +2,8 @@ import { expect, test } from '@playwright/test';
 
 import { CAR, createUser, generatePhone, publishAd } from './support/api';
 import { openApp } from './support/app';
-import { createSearch, getSearchCard, getVisibleAdCards, HAWALLI_SEARCH } from './support/searches';
+import { getVisibleCards } from './support/marketplace';
+import { createSearch, getSearchCard, HAWALLI_SEARCH } from './support/searches';
 import { signUp } from './support/signIn';
 
 test('acceptance check 3: a sixth area is refused with the note "up to 5"', async ({ page }) => {
@@ -34,7 +35,7 @@ test('acceptance check 6: "all models" of a make matches each of its models', as
   await publishAd(dealership, { ...CAR, makeId: 'mazda', modelId: 'mazda-6', price: 4106 });
   await publishAd(dealership, { ...CAR, makeId: 'mazda', modelId: 'mazda-cx-5', price: 6205 });
 
-  const newAds = getVisibleAdCards(page).filter({ hasText: 'جديد' });
+  const newAds = getVisibleCards(page).filter({ hasText: 'جديد' });
   await expect(newAds.filter({ hasText: '4,106' })).toBeVisible();
   await expect(newAds.filter({ hasText: '6,205' })).toBeVisible();
 });

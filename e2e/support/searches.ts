@@ -61,8 +61,3 @@ export async function getPushedAdIds(token: string): Promise<string[]> {
   const { data } = await guestApi.get('/dev/pushes', { params: { token } });
   return data.items.map((push: { adId: string }) => push.adId);
 }
-
-/** Marketplace stays mounted under a pushed screen, with its own cards. */
-export function getVisibleAdCards(page: Page): Locator {
-  return page.getByTestId('ad-card').filter({ visible: true });
-}

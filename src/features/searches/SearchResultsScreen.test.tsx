@@ -3,6 +3,7 @@ import { http, HttpResponse } from 'msw';
 
 import { buildAd } from '@/testing/adFixtures';
 import { openSockets } from '@/testing/FakeSocket';
+import { userFixture } from '@/testing/fixtures';
 import { mockResponse, mockServer, TEST_API_URL } from '@/testing/mockServer';
 import { renderApp } from '@/testing/renderApp';
 import { buildResults, buildSearch } from '@/testing/searchFixtures';
@@ -62,6 +63,16 @@ test('a new ad keeps its mark after the badge is reset', async () => {
 
   await screen.findByRole('tab', { name: 'قريب من طلبك (1)' });
   expect(screen.getAllByText('جديد')).toHaveLength(1);
+});
+
+test("an ad published since the last visit is marked, unless it is the user's own", async () => {
+  const publishedAt = '2026-01-02T09:00:00Z';
+  const ownAd = buildAd({ id: '21', publishedAt, advertiser: userFixture });
+  const items = [ownAd, buildAd({ id: '20', publishedAt, price: 390 }), buildAd()];
+  mockResponse('get', RESULTS_PATH, buildResults({ matches: { items, nextCursor: null } }));
+  renderResults();
+
+  await waitFor(() => expect(screen.getByLabelText(/جديد$/)).toHaveTextContent(/390/));
 });
 
 test('the results of a deleted search say so', async () => {

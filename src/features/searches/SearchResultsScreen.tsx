@@ -8,7 +8,7 @@ import { IconButton, Screen, ScreenHeader, Text } from '@/ui';
 import { ResultSections } from './components/ResultSections';
 import { SearchMenu } from './components/SearchMenu';
 import { SearchPlaceholder } from './components/SearchPlaceholder';
-import type { SavedSearch } from './criteria';
+import { getSearchCriteria, type SavedSearch } from './criteria';
 import { formatSummaryDetails, summarizeSearch } from './summary';
 import { useRouteSearch } from './useRouteSearch';
 
@@ -31,7 +31,8 @@ function SearchResults({ search }: { search: SavedSearch }) {
       <Text variant="detail" color="secondary" numberOfLines={2} className="-mt-2 mb-3 pe-4 ps-14">
         {formatSummaryDetails(summary)}
       </Text>
-      <ResultSections searchId={search.id} />
+      {/* Editing the criteria starts a new visit, without the marks of this one. */}
+      <ResultSections key={JSON.stringify(getSearchCriteria(search))} search={search} />
       <SearchMenu
         search={search}
         isOpen={isMenuOpen}

@@ -27,6 +27,6 @@ export function hasAnyCriterion(criteria: SearchCriteria): boolean {
   return !isEqual(criteria, { ...EMPTY_CRITERIA, category: criteria.category });
 }
 
-export function hasCriteria(search: SavedSearch, criteria: SearchCriteria): boolean {
-  return isEqual(pick(search, CRITERIA_FIELDS), criteria);
+export function getSearchCriteria(search: SavedSearch): SearchCriteria {
+  return pick(search, CRITERIA_FIELDS);
 }

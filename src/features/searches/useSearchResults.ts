@@ -1,8 +1,12 @@
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { apiClient, type Schemas, usePagedQuery } from '@/api';
+import type { Ad } from '@/features/ads';
+import { useCurrentUserQuery } from '@/features/session';
 import { useMarkAsSeen } from '@/lib/useMarkAsSeen';
 
+import type { SavedSearch } from './criteria';
 import { searchKeys, useMarkSearchOpenedMutation } from './queries';
 
 interface ResultCursors {
@@ -16,7 +20,8 @@ async function fetchResults(searchId: string, params?: ResultCursors) {
 }
 
 /** Loads both sections of a search's results, and resets its badge once they are on screen. */
-export function useSearchResults(searchId: string) {
+export function useSearchResults(search: SavedSearch) {
+  const searchId = search.id;
   const queryClient = useQueryClient();
   const resultsKey = searchKeys.results(searchId);
   const overviewOptions = queryOptions({
@@ -49,12 +54,21 @@ export function useSearchResults(searchId: string) {
     markOpened.mutate(),
   );
 
+  // An ad that is matched between a response and the reset is in no response's `newAdIds`.
+  const [previousVisitTime] = useState(Date.parse(search.lastOpenedAt));
+  const userId = useCurrentUserQuery().data?.id;
+  function isNewAd({ id, advertiser, publishedAt }: Ad): boolean {
+    const isPublishedSinceVisit =
+      publishedAt !== null && Date.parse(publishedAt) > previousVisitTime;
+    return newAdIds.includes(id) || (isPublishedSinceVisit && advertiser.id !== userId);
+  }
+
   // Both lists are refreshed together, so that neither disagrees with its count.
   const refresh = () => Promise.all([matches.refresh(), nearMatches.refresh()]);
   return {
     counts: overviewQuery.data,
     matches: { ...matches, refresh },
     nearMatches: { ...nearMatches, refresh },
-    newAdIds,
+    isNewAd,
   };
 }

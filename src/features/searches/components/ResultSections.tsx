@@ -6,6 +6,7 @@ import { useCatalog } from '@/features/catalog';
 import { mySearchesStrings, resultsStrings } from '@/i18n/searches';
 import { Badge, EmptyState, type Option, PagedList, SegmentedControl, Text } from '@/ui';
 
+import type { SavedSearch } from '../criteria';
 import { formatNearMatchLabel } from '../nearMatchLabel';
 import { openSavedSearchEditor } from '../navigation';
 import { useSearchResults } from '../useSearchResults';
@@ -29,15 +30,15 @@ function createSectionOption(section: Section, count: number | undefined): Optio
 }
 
 /** The two sections are pinned tabs, so that each is one tap away however long the other is. */
-export function ResultSections({ searchId }: { searchId: string }) {
+export function ResultSections({ search }: { search: SavedSearch }) {
   const catalog = useCatalog();
-  const { counts, matches, nearMatches, newAdIds } = useSearchResults(searchId);
+  const { counts, matches, nearMatches, isNewAd } = useSearchResults(search);
   const [chosenSection, setChosenSection] = useState<Section | null>(null);
   const hasOnlyNearMatches = counts?.matchCount === 0 && counts.nearMatchCount > 0;
   const section = chosenSection ?? (hasOnlyNearMatches ? 'nearMatches' : 'matches');
   const editAction = {
     label: mySearchesStrings.edit,
-    onPress: () => openSavedSearchEditor(searchId),
+    onPress: () => openSavedSearchEditor(search.id),
   };
   const showNearMatchesAction = {
     label: resultsStrings.showNearMatches,
@@ -61,9 +62,8 @@ export function ResultSections({ searchId }: { searchId: string }) {
         <PagedList
           pagedQuery={matches}
           keyExtractor={(ad) => ad.id}
-          extraData={newAdIds}
           renderItem={({ item: ad }) =>
-            newAdIds.includes(ad.id) ? (
+            isNewAd(ad) ? (
               <AdCard ad={ad} badge={newBadge} badgeLabel={resultsStrings.newAd} />
             ) : (
               <AdCard ad={ad} />

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import { View } from 'react-native';
 
 import { hasErrorCode, limits } from '@/api';
@@ -7,7 +8,7 @@ import { mySearchesStrings, searchEditorStrings, similarSearchStrings } from '@/
 import { playErrorHaptic, playSuccessHaptic } from '@/lib/haptics';
 import { Button, Notice, Text } from '@/ui';
 
-import { hasCriteria, type SearchCriteria } from '../criteria';
+import { getSearchCriteria, type SearchCriteria } from '../criteria';
 import { goToMySearches, openSearchEditor, openSearchResults } from '../navigation';
 import { useCreateSearchMutation, useIsAtSearchLimit, useSearchesQuery } from '../queries';
 import { summarizeSearch } from '../summary';
@@ -35,7 +36,8 @@ export function SimilarSearchOffer({
   const searches = useSearchesQuery().data;
   const isAtLimit = useIsAtSearchLimit() || hasErrorCode(creation.error, 'search_limit_reached');
   const savedSearch =
-    creation.data?.search ?? searches?.find((search) => hasCriteria(search, criteria));
+    creation.data?.search ??
+    searches?.find((search) => isEqual(getSearchCriteria(search), criteria));
   // A property search must keep a location.
   const isAreaRemovable =
     criteria.category === 'car' && criteria.areaIds.length > 0 && !creation.data;
