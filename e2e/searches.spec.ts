@@ -111,3 +111,11 @@ test('leaving the editor with changes asks first', async ({ page }) => {
 
   await expect(page.getByRole('radio', { name: 'دور' })).toBeChecked();
 });
+
+test('a link to a deleted search leads to My Searches', async ({ page }) => {
+  await openApp(page, '/searches/0', await createUser());
+
+  await page.getByRole('button', { name: 'افتح طلباتي' }).click();
+
+  await expect(page.getByRole('tab', { name: 'طلباتي' })).toHaveAttribute('aria-selected', 'true');
+});

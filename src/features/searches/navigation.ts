@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import attempt from 'lodash/attempt';
 import { z } from 'zod';
 
+import { goToTab } from '@/lib/navigation';
+
 import { EMPTY_CRITERIA, type SearchCriteria } from './criteria';
 
 /** Opens the Search Editor with `criteria` filled in. A guest signs in on Save. */
@@ -18,7 +20,7 @@ export function openSearchResults(searchId: string): void {
 }
 
 export function goToMySearches(): void {
-  router.dismissTo('/my-searches');
+  goToTab('/my-searches');
 }
 
 const idListSchema = z.array(z.string()).catch([]);
