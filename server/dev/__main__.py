@@ -16,8 +16,8 @@ from bashirni.core.logs import configure_logging
 from dev.app import create_app
 from dev.background import start_background_threads
 from dev.database import create_database_if_missing, describe_connection_failure
-from dev.demo import seed_demo_data
 from dev.demo.accounts import TEST_LOGINS_MESSAGE
+from dev.demo.seed import seed_demo_data
 from dev.settings import DevelopmentSettings
 
 
@@ -41,7 +41,7 @@ def main() -> None:
     prepare_database(app, settings)
     # Every interface, so that a phone on the same network reaches the API.
     server = make_server("0.0.0.0", settings.port, app, threaded=True)
-    start_background_threads(app.extensions["celery"])
+    start_background_threads(app)
     if settings.seed_demo_data:
         print(TEST_LOGINS_MESSAGE)
     print(f"API listening on http://localhost:{settings.port}", flush=True)

@@ -16,6 +16,7 @@ class AccountErrorCode(ErrorCode):
 
 class AccountFieldErrorCode(FieldErrorCode):
     CONTAINS_PHONE_NUMBER = auto()
+    CONTAINS_PROHIBITED_TERM = auto()
     EMPTY_TIME_RANGE = auto()
     INVALID_PHONE = auto()
     NOT_A_KUWAIT_NUMBER = auto()

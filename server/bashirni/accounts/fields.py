@@ -14,6 +14,8 @@ from bashirni.core.text import normalize_digits, remove_format_characters
 
 # Control characters, and the direction overrides that would reorder the text around a name.
 UNSAFE_NAME_CHARACTER_PATTERN = re.compile("[\x01-\x1f\x7f-\x9f\u202a-\u202e\u2066-\u2069]")
+# Letters and symbols that render as blanks, with which people make an invisible name.
+BLANK_CHARACTER_PATTERN = re.compile("[\u115f\u1160\u2800\u3164\uffa0]")
 
 
 class Phone(fields.String):
@@ -40,6 +42,7 @@ class DisplayName(Text):
 
     def _deserialize(self, *args: Any, **kwargs: Any) -> str:
         text = UNSAFE_NAME_CHARACTER_PATTERN.sub(" ", super()._deserialize(*args, **kwargs))
+        text = BLANK_CHARACTER_PATTERN.sub(" ", text)
         if not remove_format_characters(text).strip():
             raise ValidationError(CommonFieldErrorCode.REQUIRED)
         return " ".join(text.split())

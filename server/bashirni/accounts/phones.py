@@ -8,7 +8,7 @@ from marshmallow import ValidationError
 from bashirni.accounts.errors import AccountFieldErrorCode
 from bashirni.core.database import acquire_transaction_lock
 from bashirni.core.hashing import compute_keyed_hash
-from bashirni.core.text import normalize_digits, remove_format_characters
+from bashirni.core.text import normalize_spelling
 
 KUWAIT_COUNTRY_CODE = 965
 NATIONAL_NUMBER_LENGTH = 8
@@ -18,11 +18,10 @@ MOBILE_PREFIXES = ("41", "5", "6", "9")
 
 def normalize_phone(text: str) -> str:
     """Return the E.164 form of `text`, or raise a ValidationError that names the cause."""
-    # phonenumbers would read letters as keypad digits.
     if any(character.isalpha() for character in text):
         raise ValidationError(AccountFieldErrorCode.INVALID_PHONE)
     try:
-        number = phonenumbers.parse(remove_format_characters(text), "KW")
+        number = phonenumbers.parse(remove_separators(text), "KW")
     except phonenumbers.NumberParseException:
         raise ValidationError(AccountFieldErrorCode.INVALID_PHONE) from None
     if number.country_code != KUWAIT_COUNTRY_CODE:
@@ -35,10 +34,12 @@ def normalize_phone(text: str) -> str:
     return f"+{KUWAIT_COUNTRY_CODE}{national_number}"
 
 
-def contains_phone_number(text: str, phone: str) -> bool:
-    """Tell whether `text` spells the E.164 number `phone`, in any digits and separators."""
-    pattern = r"[\W_ـ]*".join(phone[-NATIONAL_NUMBER_LENGTH:])
-    return re.search(pattern, normalize_digits(text)) is not None
+def remove_separators(text: str) -> str:
+    """Keep the digits and a plus sign. phonenumbers reads the text after "," as an extension."""
+    characters = normalize_spelling(text)
+    # In right-to-left text, people type the sign after the country code: "965+".
+    sign = "+" if "+" in characters else ""
+    return sign + re.sub("[^0-9]", "", characters)
 
 
 def lock_phone(phone: str) -> None:

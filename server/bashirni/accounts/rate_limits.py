@@ -20,7 +20,6 @@ class RateLimit:
     max_count: int
     window: timedelta
     error_code: ErrorCode
-    status: int = HTTPStatus.TOO_MANY_REQUESTS
 
 
 def consume_rate_limit(
@@ -44,7 +43,7 @@ def consume_rate_limit(
             return event
     if len(events) >= limit.max_count:
         raise ApiError(
-            limit.status,
+            HTTPStatus.TOO_MANY_REQUESTS,
             limit.error_code,
             f"The limit {limit.name} allows {limit.max_count} within {limit.window}.",
             retry_after_sec=count_seconds_until(events[-limit.max_count].expires_at),

@@ -6,9 +6,10 @@ from typing import Any
 
 from sqlalchemy import exists, select
 
-from bashirni.accounts.errors import AccountErrorCode, AccountFieldErrorCode
+from bashirni.accounts.errors import AccountErrorCode
 from bashirni.accounts.models import Ban, User
-from bashirni.accounts.phones import contains_phone_number, hash_phone
+from bashirni.accounts.phones import hash_phone
+from bashirni.accounts.public_text import find_public_text_error
 from bashirni.accounts.sessions import create_session_token
 from bashirni.accounts.sign_in_codes import consume_code
 from bashirni.core.clock import get_current_time
@@ -47,7 +48,7 @@ def is_banned(phone: str) -> bool:
 def update_profile(user: User, changes: dict[str, Any]) -> User:
     """Apply `changes`. Setting the name for the first time records acceptance of the terms."""
     if "display_name" in changes:
-        check_display_name(changes["display_name"], user)
+        validate_display_name(changes["display_name"], user)
         user.terms_accepted_at = user.terms_accepted_at or get_current_time()
     for field_name, value in changes.items():
         setattr(user, field_name, value)
@@ -55,6 +56,6 @@ def update_profile(user: User, changes: dict[str, Any]) -> User:
     return user
 
 
-def check_display_name(display_name: str, user: User) -> None:
-    if user.phone and contains_phone_number(display_name, user.phone):
-        raise InvalidFieldsError({"display_name": AccountFieldErrorCode.CONTAINS_PHONE_NUMBER})
+def validate_display_name(display_name: str, user: User) -> None:
+    if error_code := find_public_text_error(display_name, user):
+        raise InvalidFieldsError({"display_name": error_code})

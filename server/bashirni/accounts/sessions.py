@@ -1,5 +1,8 @@
 """Device sessions. A token names its session row, so revocation is immediate."""
 
+from collections.abc import Mapping
+from typing import Any
+
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
@@ -25,7 +28,15 @@ def find_session_by_token(token: str) -> DeviceSession | None:
         claims = decode_token(token)
     except (PyJWTError, JWTExtendedException, UnicodeError):
         return None
-    return db.session.get(DeviceSession, int(claims["sub"]))
+    return find_session_by_claims(claims)
+
+
+def find_session_by_claims(claims: Mapping[str, Any]) -> DeviceSession | None:
+    session = db.session.get(DeviceSession, int(claims["sub"]))
+    # A restored backup reuses session ids. A token older than the row is for another session.
+    if session is None or claims["iat"] < int(session.created_at.timestamp()):
+        return None
+    return session
 
 
 def sign_out(session_id: int) -> None:

@@ -10,7 +10,6 @@ class AdErrorCode(ErrorCode):
 
 
 class AdFieldErrorCode(FieldErrorCode):
-    CONTAINS_PROHIBITED_TERM = auto()
     MIN_ABOVE_MAX = auto()
     NOT_EDITABLE = auto()
     WRONG_CATEGORY = auto()

@@ -9,7 +9,7 @@ from bashirni.ads.models import Ad
 from bashirni.ads.queries import fetch_ad_page, select_ads
 from bashirni.ads.validation import list_foreign_fields
 from bashirni.ads.visibility import build_visibility_condition
-from bashirni.core.errors import CommonFieldErrorCode, InvalidFieldsError
+from bashirni.core.errors import InvalidFieldsError
 from bashirni.core.pagination import Page
 
 COMPARISONS_BY_FILTER = {
@@ -43,8 +43,6 @@ def list_visible_ads(
 
 def validate_category(filters: Mapping[str, Any]) -> None:
     if "category" not in filters:
-        if "advertiser_id" not in filters:
-            raise InvalidFieldsError({"category": CommonFieldErrorCode.REQUIRED})
         return
     foreign_fields = list_foreign_fields(filters["category"])
     foreign_filters = [

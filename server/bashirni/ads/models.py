@@ -84,6 +84,7 @@ class Ad(Base):
             " OR num_nulls(make_id, model_id, year, mileage_km) = 0)",
             name="complete_when_published",
         ),
+        define_active_index("published_at", "id", "price"),
         define_list_index("category"),
         define_list_index("area_id", "category"),
         define_list_index("governorate_id", "category"),

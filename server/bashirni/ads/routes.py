@@ -26,7 +26,7 @@ blueprint = Blueprint("ads", __name__)
 @blueprint.arguments(AdListQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(200, AdPageSchema)
 def list_ads(cursor: str | None = None, **filters: Any) -> Page[Ad]:
-    """List active ads, newest first. `category` is required unless `advertiserId` is given."""
+    """List active ads, newest first. Every filter is optional."""
     return list_visible_ads(get_viewer_id(), filters, cursor)
 
 

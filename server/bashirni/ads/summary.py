@@ -1,13 +1,7 @@
 """Arabic descriptions of a published ad, for WhatsApp messages, pushes and the share page."""
 
 from bashirni.ads.models import Ad, Category, PropertyType
-from bashirni.catalog.service import (
-    AREAS_BY_ID,
-    MAKES_BY_ID,
-    MODELS_BY_ID,
-    OTHER_MAKE_ID,
-    get_other_model_id,
-)
+from bashirni.catalog.service import AREAS_BY_ID, MAKES_BY_ID, MODELS_BY_ID, OTHER_MAKE_ID
 
 PROPERTY_TYPE_NAMES = {
     PropertyType.APARTMENT: "شقة",
@@ -47,11 +41,11 @@ def format_car_name(ad: Ad) -> str:
     if ad.make_id == OTHER_MAKE_ID:
         return "سيارة"
     make_name = MAKES_BY_ID[ad.make_id].name_ar
-    if ad.model_id == get_other_model_id(ad.make_id):
+    model = MODELS_BY_ID[ad.model_id]
+    if model.is_unlisted:
         return make_name
-    model_name = MODELS_BY_ID[ad.model_id].name_ar
     # Some model names hold their make, such as "مازدا 6".
-    return model_name if make_name in model_name else f"{make_name} {model_name}"
+    return model.name_ar if make_name in model.name_ar else f"{make_name} {model.name_ar}"
 
 
 def get_property_type_name(ad: Ad) -> str:

@@ -1,16 +1,16 @@
 """Rules that involve several fields of an ad, or its owner."""
 
-from bashirni.accounts.errors import AccountFieldErrorCode
-from bashirni.accounts.phones import contains_phone_number
+from bashirni.accounts.public_text import find_public_text_error
 from bashirni.ads.errors import AdFieldErrorCode
 from bashirni.ads.models import Ad, AdState, Category
-from bashirni.ads.prohibited_terms import contains_prohibited_term
 from bashirni.catalog.errors import CatalogFieldErrorCode
-from bashirni.catalog.service import MODELS_BY_ID
+from bashirni.catalog.service import is_model_of_other_make
 from bashirni.core.database import db
-from bashirni.core.errors import CommonFieldErrorCode, FieldErrorCode, InvalidFieldsError
-
-FieldErrors = dict[str, FieldErrorCode]
+from bashirni.core.errors import (
+    CodesByField,
+    CommonFieldErrorCode,
+    InvalidFieldsError,
+)
 
 FIELDS_BY_CATEGORY = {
     Category.PROPERTY: ("property_type", "rooms"),
@@ -32,12 +32,14 @@ def validate_ad(ad: Ad) -> None:
     """Raise a 422 that names each field that is invalid for the ad's state."""
     # A query would flush the pending values, and a CHECK constraint would refuse them first.
     with db.session.no_autoflush:
-        errors = find_missing_fields(ad) | find_conflicting_fields(ad) | check_description(ad)
+        errors = find_missing_fields(ad) | find_conflicting_fields(ad)
+        if error_code := find_public_text_error(ad.description, ad.owner):
+            errors["description"] = error_code
     if errors:
         raise InvalidFieldsError(errors)
 
 
-def find_missing_fields(ad: Ad) -> FieldErrors:
+def find_missing_fields(ad: Ad) -> CodesByField:
     if ad.state == AdState.DRAFT:
         return {}
     names = [name for name in list_matched_fields(ad.category) if getattr(ad, name) is None]
@@ -46,18 +48,10 @@ def find_missing_fields(ad: Ad) -> FieldErrors:
     return dict.fromkeys(names, CommonFieldErrorCode.REQUIRED)
 
 
-def find_conflicting_fields(ad: Ad) -> FieldErrors:
+def find_conflicting_fields(ad: Ad) -> CodesByField:
     names = [name for name in list_foreign_fields(ad.category) if getattr(ad, name) is not None]
     if names:
         return dict.fromkeys(names, AdFieldErrorCode.WRONG_CATEGORY)
-    if ad.model_id and ad.make_id and MODELS_BY_ID[ad.model_id].make_id != ad.make_id:
+    if is_model_of_other_make(ad.model_id, ad.make_id):
         return {"model_id": CatalogFieldErrorCode.MODEL_NOT_OF_MAKE}
-    return {}
-
-
-def check_description(ad: Ad) -> FieldErrors:
-    if ad.owner.phone and contains_phone_number(ad.description, ad.owner.phone):
-        return {"description": AccountFieldErrorCode.CONTAINS_PHONE_NUMBER}
-    if contains_prohibited_term(ad.description):
-        return {"description": AdFieldErrorCode.CONTAINS_PROHIBITED_TERM}
     return {}

@@ -24,6 +24,8 @@ class Governorate(CatalogEntry):
 @dataclass(frozen=True)
 class CarModel(CatalogEntry):
     make_id: str
+    # The "other" entry of a make, which stands for every model that the catalog lacks.
+    is_unlisted: bool = False
 
 
 @dataclass(frozen=True)

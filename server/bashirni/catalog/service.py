@@ -13,10 +13,6 @@ OTHER_MAKE_ID = "other"
 OTHER_MAKE_RECORD = {"id": OTHER_MAKE_ID, "nameAr": "ماركة أخرى", "nameEn": "Other", "models": []}
 
 
-def get_other_model_id(make_id: str) -> str:
-    return f"{make_id}-other"
-
-
 def load_records(file_name: str, key: str) -> list[JsonObject]:
     data_file = files("bashirni.catalog") / "data" / file_name
     records: list[JsonObject] = json.loads(data_file.read_bytes())[key]
@@ -35,7 +31,7 @@ def build_governorate(record: JsonObject) -> Governorate:
 def build_make(record: JsonObject) -> CarMake:
     make_id = record["id"]
     models = [CarModel(*read_entry_fields(model), make_id) for model in record["models"]]
-    other_model = CarModel(get_other_model_id(make_id), "موديل آخر", "Other", (), make_id)
+    other_model = CarModel(f"{make_id}-other", "موديل آخر", "Other", (), make_id, is_unlisted=True)
     return CarMake(*read_entry_fields(record), (*models, other_model))
 
 
@@ -51,3 +47,7 @@ MAKES_BY_ID = {
     for record in [*load_records("car-makes.json", "makes"), OTHER_MAKE_RECORD]
 }
 MODELS_BY_ID = {model.id: model for make in MAKES_BY_ID.values() for model in make.models}
+
+
+def is_model_of_other_make(model_id: str | None, make_id: str | None) -> bool:
+    return bool(model_id and make_id and MODELS_BY_ID[model_id].make_id != make_id)

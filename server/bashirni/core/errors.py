@@ -15,6 +15,9 @@ class FieldErrorCode(StrEnum):
     """Base class. The members of all subclasses form `FieldErrorCode` in openapi.json."""
 
 
+CodesByField = dict[str, FieldErrorCode]
+
+
 class CommonErrorCode(ErrorCode):
     BAD_REQUEST = auto()
     INTERNAL_ERROR = auto()

@@ -36,7 +36,7 @@ class Settings(BaseSettings):
     code_requests_per_address_per_hour: int = Field(default=300, ge=1)
     code_resend_interval_sec: int = Field(default=45, ge=0)
 
-    # Words and phrases that no description may contain, in any common Arabic spelling.
+    # Words and phrases that no description or display name may contain, in any spelling.
     prohibited_terms: list[str] = ["مخدرات", "خمور", "دعارة", "قمار", "سلاح ناري", "إقامات للبيع"]
 
     # The Redis URL through which processes exchange live updates. None within one process.

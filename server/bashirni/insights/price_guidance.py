@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import array
 
 from bashirni.ads.models import Ad, Category
 from bashirni.ads.visibility import build_visibility_condition
-from bashirni.catalog.service import MODELS_BY_ID, get_other_model_id
+from bashirni.catalog.service import MODELS_BY_ID
 from bashirni.core.database import db
 from bashirni.core.errors import CommonFieldErrorCode, InvalidFieldsError
 from bashirni.core.limits import MAX_PRICE, MIN_COMPARABLE_AD_COUNT, MIN_PRICE
@@ -46,7 +46,8 @@ def compute_price_guidance(
 ) -> PriceGuidance | None:
     """Return the guidance for an ad with `values`, or None when too few ads are comparable."""
     validate_compared_fields(values)
-    if values["category"] == Category.CAR and is_unlisted_model(values["model_id"]):
+    # An unlisted model groups unrelated cars, whose prices are not comparable.
+    if values["category"] == Category.CAR and MODELS_BY_ID[values["model_id"]].is_unlisted:
         return None
     statement = select(
         func.count(), func.percentile_cont(array(QUARTILES)).within_group(Ad.price)
@@ -63,11 +64,6 @@ def validate_compared_fields(values: Mapping[str, Any]) -> None:
     names = [name for name in COMPARED_FIELDS_BY_CATEGORY[values["category"]] if name not in values]
     if names:
         raise InvalidFieldsError(dict.fromkeys(names, CommonFieldErrorCode.REQUIRED))
-
-
-def is_unlisted_model(model_id: str) -> bool:
-    """The "other" model of a make groups unrelated cars, whose prices are not comparable."""
-    return model_id == get_other_model_id(MODELS_BY_ID[model_id].make_id)
 
 
 def build_comparability_condition(values: Mapping[str, Any]) -> ColumnElement[bool]:

@@ -32,7 +32,7 @@ def dismiss_report(report_id: int, decision: Decision) -> None:
     if not reports:
         raise ActionRefusedError(f"No open report has id {report_id}.")
     commit_action(
-        ActionKind.DISMISS_REPORT, decision, reports[0].advertiser_id, report_number=report_id
+        ActionKind.DISMISS_REPORT, decision, reports[0].advertiser_id, report_id=report_id
     )
 
 
@@ -43,7 +43,7 @@ def remove_reported_ad(ad_id: int, decision: Decision) -> None:
         raise ActionRefusedError(f"Ad {ad_id} does not exist or is already removed.")
     remove_ad(ad, decision.reason)
     resolve_reports(Report.ad_id == ad_id)
-    commit_action(ActionKind.REMOVE_AD, decision, ad.owner_id, ad_number=ad_id)
+    commit_action(ActionKind.REMOVE_AD, decision, ad.owner_id, ad_id=ad_id)
 
 
 def ban_phone(phone: str, decision: Decision) -> None:
@@ -92,7 +92,7 @@ def list_recent_actions(action_count: int) -> Sequence[ModerationAction]:
 
 
 def commit_action(
-    kind: ActionKind, decision: Decision, user_id: int | None, **target_numbers: int
+    kind: ActionKind, decision: Decision, user_id: int | None, **target_ids: int
 ) -> None:
     db.session.add(
         ModerationAction(
@@ -100,7 +100,7 @@ def commit_action(
             operator_name=decision.operator_name,
             reason=decision.reason,
             user_id=user_id,
-            **target_numbers,
+            **target_ids,
         )
     )
     db.session.commit()

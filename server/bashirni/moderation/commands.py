@@ -74,8 +74,8 @@ def print_recent_actions(action_count: int) -> None:
     for action in actions.list_recent_actions(action_count):
         click.echo(
             f"{action.created_at.astimezone(KUWAIT_TIME_ZONE):%F %R} {action.kind}"
-            f" user={action.user_id or '-'} ad={action.ad_number or '-'}"
-            f" report={action.report_number or '-'} operator={action.operator_name!r}"
+            f" user={action.user_id or '-'} ad={action.ad_id or '-'}"
+            f" report={action.report_id or '-'} operator={action.operator_name!r}"
             f" reason={action.reason!r}"
         )
 

@@ -54,6 +54,6 @@ class ModerationAction(Base):
     # The advertiser concerned. Null for a ban or an unban of a number that has no account.
     user_id: Mapped[int | None] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
     # Not foreign keys, so that the record outlasts the ad and the report.
-    ad_number: Mapped[int | None] = mapped_column(BigInteger)
-    report_number: Mapped[int | None] = mapped_column(BigInteger)
+    ad_id: Mapped[int | None] = mapped_column(BigInteger)
+    report_id: Mapped[int | None] = mapped_column(BigInteger)
     created_at: Mapped[CreationTime]

@@ -1,7 +1,8 @@
 """What a search asks for, whether or not it is saved."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass, replace
-from typing import Self
+from typing import Any, Self
 
 from bashirni.ads.models import Category, PropertyType
 from bashirni.catalog.service import AREAS_BY_ID, MODELS_BY_ID
@@ -43,6 +44,12 @@ class SearchCriteria:
             governorate_ids=tuple(dict.fromkeys(self.governorate_ids)),
             make_id=self.make_id or model_make_id,
         )
+
+    def apply_changes(self, changes: Mapping[str, Any]) -> Self:
+        """Return normalized criteria. Changing or clearing the make clears its model."""
+        is_make_changed = changes.get("make_id", self.make_id) != self.make_id
+        criteria = replace(self, model_id=None) if is_make_changed else self
+        return replace(criteria, **changes).normalize()
 
     def is_equivalent_to(self, other: "SearchCriteria") -> bool:
         """Compare two normalized criteria, ignoring the order of their locations."""

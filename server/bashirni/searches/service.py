@@ -1,7 +1,6 @@
 """Saving, editing and deleting a user's searches."""
 
 from collections.abc import Iterable, Sequence
-from dataclasses import replace
 from http import HTTPStatus
 from typing import Any
 
@@ -58,7 +57,7 @@ def update_search(
 ) -> SavedSearch:
     lock_owner(owner_id)
     search = get_own_search(search_id, owner_id)
-    criteria = replace(search.get_criteria(), **criteria_changes).normalize()
+    criteria = search.get_criteria().apply_changes(criteria_changes)
     if not criteria.is_equivalent_to(search.get_criteria()):
         validate_criteria(criteria)
         if duplicate := find_equivalent_search(list_searches(owner_id), criteria):

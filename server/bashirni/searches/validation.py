@@ -3,13 +3,15 @@
 from bashirni.ads.errors import AdFieldErrorCode
 from bashirni.ads.models import Category
 from bashirni.catalog.errors import CatalogFieldErrorCode
-from bashirni.catalog.service import MODELS_BY_ID
-from bashirni.core.errors import CommonFieldErrorCode, FieldErrorCode, InvalidFieldsError
+from bashirni.catalog.service import is_model_of_other_make
+from bashirni.core.errors import (
+    CodesByField,
+    CommonFieldErrorCode,
+    InvalidFieldsError,
+)
 from bashirni.core.limits import MAX_LOCATIONS_PER_SEARCH
 from bashirni.searches.criteria import SearchCriteria
 from bashirni.searches.errors import SearchFieldErrorCode
-
-CodesByField = dict[str, FieldErrorCode]
 
 FORBIDDEN_FIELDS_BY_CATEGORY = {
     Category.PROPERTY: ("make_id", "model_id", "year_min", "year_max", "max_mileage_km"),
@@ -40,7 +42,7 @@ def find_invalid_fields(criteria: SearchCriteria) -> CodesByField:
     codes: CodesByField = {}
     if len(criteria.area_ids) + len(criteria.governorate_ids) > MAX_LOCATIONS_PER_SEARCH:
         codes["area_ids"] = SearchFieldErrorCode.TOO_MANY_LOCATIONS
-    if criteria.model_id and MODELS_BY_ID[criteria.model_id].make_id != criteria.make_id:
+    if is_model_of_other_make(criteria.model_id, criteria.make_id):
         codes["model_id"] = CatalogFieldErrorCode.MODEL_NOT_OF_MAKE
     if criteria.year_min and criteria.year_max and criteria.year_min > criteria.year_max:
         codes["year_min"] = AdFieldErrorCode.MIN_ABOVE_MAX

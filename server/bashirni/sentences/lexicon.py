@@ -10,13 +10,7 @@ from pathlib import Path
 from typing import Any
 
 from bashirni.catalog.models import CarMake, CatalogEntry
-from bashirni.catalog.service import (
-    GOVERNORATES_BY_ID,
-    MAKES_BY_ID,
-    MODELS_BY_ID,
-    OTHER_MAKE_ID,
-    get_other_model_id,
-)
+from bashirni.catalog.service import GOVERNORATES_BY_ID, MAKES_BY_ID, MODELS_BY_ID, OTHER_MAKE_ID
 from bashirni.sentences.spelling import SpellingIndex
 from bashirni.sentences.tokens import Kind, Meaning
 from bashirni.sentences.words import build_phrase_key
@@ -113,7 +107,7 @@ def _index_cars(common_words: set[str]) -> Phrases:
 
 
 def _list_model_names(make: CarMake) -> Iterator[tuple[str, str]]:
-    models = (model for model in make.models if model.id != get_other_model_id(make.id))
+    models = (model for model in make.models if not model.is_unlisted)
     return ((key, model.id) for model in models for key in _list_keys(model))
 
 

@@ -1,9 +1,10 @@
 """Splits text into normalized words that remember their position."""
 
 import re
-import unicodedata
 from dataclasses import dataclass
 from functools import cache
+
+from bashirni.core.text import normalize_spelling
 
 MARKS = "\u064b-\u065f\u0670\u0640\u200b-\u200f\u202a-\u202e\u2066-\u2069"
 WORD_PATTERN = re.compile(
@@ -16,7 +17,7 @@ WORD_PATTERN = re.compile(
     """,
     re.VERBOSE | re.IGNORECASE,
 )
-EQUIVALENT_LETTERS = str.maketrans("ٱةىیکچگڤظ٫,٬", "اهييكجقفض.،،", "ـء")
+EQUIVALENT_SEPARATORS = str.maketrans("٫,٬", ".،،")
 LATIN_ARTICLES = {"al", "el"}
 
 
@@ -49,11 +50,5 @@ def build_phrase_key(phrase: str) -> str:
 
 
 def _normalize_word(word: str) -> str:
-    # Decomposition separates a hamza from its letter, like any other mark.
-    characters = unicodedata.normalize("NFKD", word).casefold().translate(EQUIVALENT_LETTERS)
-    key = "".join(
-        str(unicodedata.decimal(character, character))
-        for character in characters
-        if unicodedata.category(character) not in {"Mn", "Cf"}
-    )
+    key = normalize_spelling(word).translate(EQUIVALENT_SEPARATORS)
     return key.replace("،", "") if key[:1].isdecimal() else key.replace(".", "") or key

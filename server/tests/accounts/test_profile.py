@@ -39,6 +39,8 @@ def test_name_length_counts_code_points(sign_in):
         (None, "required"),
         (" \u200f ", "required"),
         ("م" * 41, "too_long"),
+        ("\u3164", "required"),
+        ("بيع الخمور", "contains_prohibited_term"),
         ("فهد 55123456", "contains_phone_number"),
         ("فهد ٥٥١٢-٣٤ ٥٦", "contains_phone_number"),
     ],

@@ -2,10 +2,11 @@ from functools import partial
 
 import jwt
 import pytest
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from bashirni.accounts.models import DeviceSession
 from bashirni.core.database import db
+from tests.accounts.builders import create_user
 from tests.support.concurrency import run_concurrently
 
 
@@ -74,3 +75,12 @@ def test_token_without_the_servers_signature_gives_401(client, sign_in, key, alg
     token = jwt.encode(claims, key, algorithm)
 
     assert client.get("/me", headers={"Authorization": f"Bearer {token}"}).status_code == 401
+
+
+def test_token_is_refused_when_a_restored_database_reuses_its_session_id(sign_in, clock):
+    client = sign_in()
+    session_id = db.session.scalar(delete(DeviceSession).returning(DeviceSession.id))
+    clock.shift(60)
+    db.session.add(DeviceSession(id=session_id, user=create_user()))
+
+    assert client.get("/me").status_code == 401

@@ -48,6 +48,7 @@ def test_token_authenticates_later_requests(client):
         "96555123456",
         "5512-3456",
         "(+965) 55123456",
+        "965+ 55123456",
         "\u202a+965\u00a05512\u00a03456\u202c",
     ],
 )
@@ -75,6 +76,7 @@ def test_mobile_number_is_accepted(client, gateways, national_number):
         ("5512ABCD", "invalid_phone"),
         ("5512345", "invalid_phone"),
         ("551234567", "invalid_phone"),
+        ("55123456,66123456", "invalid_phone"),
         ("", "invalid_phone"),
         ("5" * 5000, "invalid_phone"),
     ],

@@ -38,7 +38,9 @@ def test_publish_applies_terms_that_were_added_after_the_draft(owner):
     assert response.json["fieldErrors"] == {"description": ["contains_prohibited_term"]}
 
 
-@pytest.mark.parametrize("description", ["اتصل 55123456", "واتساب ٥٥١٢ ٣٤٥٦", "+965-5512-3456"])
+@pytest.mark.parametrize(
+    "description", ["اتصل 55123456", "واتساب ٥٥١٢ ٣٤٥٦", "+965-5512-3456", "⑤⑤①②③④⑤⑥"]
+)
 def test_own_phone_number_is_refused(owner, description):
     response = edit_description(owner, description)
 

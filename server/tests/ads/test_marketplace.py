@@ -69,6 +69,12 @@ def test_zero_rooms_filters_for_studios(client):
     assert list_ad_ids(client, "category=property&rooms=0") == [studio.id]
 
 
+def test_list_without_a_category_has_both(client):
+    property_ad, car_ad = create_property_ad(), create_car_ad()
+
+    assert list_ad_ids(client, "") == [car_ad.id, property_ad.id]
+
+
 def test_advertiser_filter_lists_both_categories(client):
     dealer = create_user()
     property_ad, car_ad, _ = create_property_ad(dealer), create_car_ad(dealer), create_car_ad()
@@ -79,7 +85,6 @@ def test_advertiser_filter_lists_both_categories(client):
 @pytest.mark.parametrize(
     ("query", "expected_errors"),
     [
-        ("", {"category": ["required"]}),
         ("category=boat", {"category": ["invalid"]}),
         ("category=car&areaId=atlantis", {"areaId": ["unknown_id"]}),
         ("category=car&cursor=damaged", {"cursor": ["invalid_cursor"]}),

@@ -6,8 +6,8 @@ from sqlalchemy import select
 from bashirni.accounts.models import User
 from bashirni.alerts.models import PendingPush
 from bashirni.core.database import db
-from dev.demo import seed_demo_data
 from dev.demo.accounts import DEALERSHIP_PHONE, SEEKER_PHONE, format_e164
+from dev.demo.seed import seed_demo_data
 from tests.support.queries import count_rows
 
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.searches.builders import save_search
+from tests.searches.builders import CAR_SEARCH_BODY, save_search
 
 
 @pytest.fixture
@@ -21,6 +21,15 @@ def test_patch_changes_only_the_given_fields(seeker, search_url):
 
 def test_patch_with_null_clears_a_criterion(seeker, search_url):
     assert seeker.patch(search_url, json={"rooms": None}).json["rooms"] is None
+
+
+@pytest.mark.parametrize("make_id", [None, "nissan"])
+def test_patch_of_the_make_clears_its_model(seeker, make_id):
+    search_id = save_search(seeker, CAR_SEARCH_BODY, modelId="toyota-camry", maxPrice=5000)
+
+    search = seeker.patch(f"/searches/{search_id}", json={"makeId": make_id}).json
+
+    assert (search["makeId"], search["modelId"]) == (make_id, None)
 
 
 def test_patch_turns_alerts_off(seeker, search_url):

@@ -258,6 +258,14 @@ def upgrade() -> None:
         postgresql_where=sa.text("state = 'active' AND category = 'property'"),
     )
     op.create_index(
+        op.f("ix_ad_published_at_id_price"),
+        "ad",
+        ["published_at", "id", "price"],
+        unique=False,
+        postgresql_include=[],
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.create_index(
         op.f("ix_ad_updated_at"),
         "ad",
         ["updated_at"],
@@ -313,8 +321,8 @@ def upgrade() -> None:
         sa.Column("operator_name", sa.Text(), nullable=False),
         sa.Column("reason", sa.Text(), nullable=False),
         sa.Column("user_id", sa.BigInteger(), nullable=True),
-        sa.Column("ad_number", sa.BigInteger(), nullable=True),
-        sa.Column("report_number", sa.BigInteger(), nullable=True),
+        sa.Column("ad_id", sa.BigInteger(), nullable=True),
+        sa.Column("report_id", sa.BigInteger(), nullable=True),
         sa.Column(
             "created_at",
             sa.DateTime(timezone=True),
@@ -804,6 +812,12 @@ def downgrade() -> None:
     op.drop_table("device_session")
     op.drop_index(
         op.f("ix_ad_updated_at"), table_name="ad", postgresql_where=sa.text("state = 'draft'")
+    )
+    op.drop_index(
+        op.f("ix_ad_published_at_id_price"),
+        table_name="ad",
+        postgresql_include=[],
+        postgresql_where=sa.text("state = 'active'"),
     )
     op.drop_index(
         "ix_ad_property_criteria",
