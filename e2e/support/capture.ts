@@ -1,6 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { runWithLargeText } from './largeText';
+
 const VIEWPORTS = [
   { width: 320, height: 568 },
   { width: 390, height: 844 },
@@ -21,15 +23,20 @@ async function expectNoSeriousAccessibilityViolations(page: Page, name: string):
   expect.soft(seriousViolations, `Accessibility of ${name}`).toEqual([]);
 }
 
-/** Saves the current screen at both sizes in both themes, then scans its accessibility. */
+async function saveScreenshot(page: Page, fileName: string): Promise<void> {
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await page.screenshot({ path: `screenshots/${fileName}.png` });
+}
+
+/** Saves the screen at both sizes in both themes and with large text, and scans its accessibility. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(LAYOUT_DELAY_MS);
-      await page.screenshot({ path: `screenshots/${name}.${viewport.width}.${colorScheme}.png` });
+      await saveScreenshot(page, `${name}.${viewport.width}.${colorScheme}`);
     }
   }
+  await runWithLargeText(page, () => saveScreenshot(page, `${name}.large-text`));
   await expectNoSeriousAccessibilityViolations(page, name);
 }

@@ -67,7 +67,6 @@ export const fieldErrorMessages: Record<Schemas['FieldErrorCode'], string> = {
   unknown_field: INVALID_VALUE,
   unknown_id: 'هذا الاختيار لم يعد متاحاً. اختر غيره',
   wrong_category: 'هذا الحقل لا يناسب القسم المختار',
-  year_range_reversed: 'سنة البداية بعد سنة النهاية',
 };
 
 /** The Arabic message for the server's refusal of the request field `fieldName`, if any. */
