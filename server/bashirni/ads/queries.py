@@ -1,9 +1,9 @@
-"""Loading of ads. Any number of ads takes three queries: the ads, their owners, their media."""
+"""Loading of ads. Any number takes two queries: the ads with their owners, and their media."""
 
 from typing import Any
 
 from sqlalchemy import ColumnElement, Select, and_, or_, select
-from sqlalchemy.orm import selectinload
+from sqlalchemy.orm import joinedload, selectinload
 
 from bashirni.ads.models import Ad, AdState
 from bashirni.ads.visibility import build_visibility_condition
@@ -11,7 +11,7 @@ from bashirni.core.database import db
 from bashirni.core.errors import NotFoundError
 from bashirni.core.pagination import Page, fetch_page
 
-AD_LOAD_OPTIONS = (selectinload(Ad.owner), selectinload(Ad.media))
+AD_LOAD_OPTIONS = (joinedload(Ad.owner), selectinload(Ad.media))
 
 
 def select_ads() -> Select[Ad]:

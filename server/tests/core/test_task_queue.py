@@ -41,3 +41,9 @@ def test_released_savepoint_does_not_queue_the_task(tasks):
     db.session.begin_nested().commit()
 
     assert tasks.list_queued() == []
+
+
+def test_sweep_expires_instead_of_accumulating_while_workers_are_stopped(app):
+    entry = app.extensions["celery"].conf.beat_schedule["alerts.sweep"]
+
+    assert entry["options"] == {"expires": 30}
