@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 
 import { getAdPath } from '@/features/ads';
+import { goToTab } from '@/lib/navigation';
 
 export function goToMyAds(): void {
-  router.dismissTo('/my-ads');
+  goToTab('/my-ads');
 }
 
 // Unlike push, navigate opens one screen for a double tap. Two editors would share one draft.
