@@ -23,9 +23,9 @@ export function getVisibleCards(page: Page): Locator {
   return page.getByTestId('ad-card').filter({ visible: true });
 }
 
-/** Tests publish their ads with the square PHOTO_PATH, and no demo image is square. */
-function isDemoAd({ media: [cover] }: Ad): boolean {
-  return cover?.width !== cover?.height;
+/** The seed inserts ads as already published. A test's ad is a draft first. */
+function isDemoAd(ad: Ad): boolean {
+  return ad.createdAt === ad.publishedAt;
 }
 
 /** Removes the ads of concurrent tests from Marketplace's responses. */

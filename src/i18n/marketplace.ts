@@ -6,7 +6,7 @@ export const marketplaceStrings = {
   allTypes: 'كل الأنواع',
   anyRoomCount: 'أي عدد',
   showAds: 'اعرض الإعلانات',
-  noMatchesTitle: 'ما لقينا إعلانات بهذه المواصفات',
+  noMatchesTitle: 'ما لقينا إعلاناً مطابقاً',
   noMatchesMessage: 'احفظها كطلب، ونبشّرك أول ما ينزل إعلان يطابقها.',
   alertMeWhenPosted: 'نبّهني إذا نزل إعلان',
   clearFilters: 'امسح الفلاتر',
