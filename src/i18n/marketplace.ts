@@ -7,7 +7,7 @@ export const marketplaceStrings = {
   anyRoomCount: 'أي عدد',
   showAds: 'اعرض الإعلانات',
   noMatchesTitle: 'ما لقينا إعلاناً مطابقاً',
-  noMatchesMessage: 'احفظها كطلب، ونبشّرك أول ما ينزل إعلان يطابقها.',
+  noMatchesMessage: 'احفظ طلبك، ونبشّرك أول ما ينزل ما يناسبك.',
   alertMeWhenPosted: 'نبّهني إذا نزل إعلان',
   clearFilters: 'امسح الفلاتر',
   noAdsTitle: 'لا توجد إعلانات بعد',
