@@ -26,7 +26,7 @@ class SignInResult:
 def sign_in(phone: str, code: str) -> SignInResult:
     """Start a session. The first sign-in of a number creates its account."""
     consume_code(phone, code)
-    # Checked after the code, so that only the number's owner learns of a ban.
+    # Checked after the code, so that a ban is disclosed only to the number's owner.
     if is_banned(phone):
         raise ApiError(
             HTTPStatus.FORBIDDEN, AccountErrorCode.ACCOUNT_BANNED, "This phone number is banned."

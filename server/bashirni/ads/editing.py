@@ -1,6 +1,6 @@
-"""Creation of drafts, and changes to an ad's fields and media order."""
+"""Creation of drafts, and changes to an ad's fields."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping
 from typing import Any
 
 from sqlalchemy import select
@@ -8,11 +8,9 @@ from sqlalchemy import select
 from bashirni.accounts.models import User
 from bashirni.ads.errors import AdFieldErrorCode
 from bashirni.ads.match_jobs import create_match_job
-from bashirni.ads.media_models import Media
 from bashirni.ads.models import Ad, AdState, Category
 from bashirni.ads.queries import get_own_ad, lock_own_ad
-from bashirni.ads.validation import list_foreign_fields, list_matched_fields, validate_ad
-from bashirni.catalog.errors import CatalogFieldErrorCode
+from bashirni.ads.validation import list_matched_fields, list_other_category_fields, validate_ad
 from bashirni.catalog.service import AREAS_BY_ID, MODELS_BY_ID
 from bashirni.core.database import acquire_transaction_lock, db
 from bashirni.core.errors import InvalidFieldsError
@@ -67,7 +65,7 @@ def change_category(ad: Ad, category: Category) -> None:
     if ad.state != AdState.DRAFT:
         raise InvalidFieldsError({"category": AdFieldErrorCode.NOT_EDITABLE})
     ad.category = category
-    for name in list_foreign_fields(category):
+    for name in list_other_category_fields(category):
         setattr(ad, name, None)
 
 
@@ -79,18 +77,3 @@ def assign_values(ad: Ad, values: Mapping[str, Any]) -> None:
     if ad.category == Category.CAR and values.get("model_id") and not values.get("make_id"):
         ad.make_id = MODELS_BY_ID[values["model_id"]].make_id
     validate_ad(ad)
-
-
-def reorder_media(ad_id: int, owner_id: int, media_ids: Sequence[int]) -> Ad:
-    """Put `media_ids` first. Other items, such as a running upload, follow in their order."""
-    ad = lock_own_ad(ad_id, owner_id)
-    items = db.session.scalars(
-        select(Media).where(Media.ad_id == ad.id).order_by(Media.position, Media.id)
-    )
-    items_by_id = {item.id: item for item in items}
-    if not items_by_id.keys() >= set(media_ids):
-        raise InvalidFieldsError({"media_ids": CatalogFieldErrorCode.UNKNOWN_ID})
-    for position, media_id in enumerate(dict.fromkeys([*media_ids, *items_by_id])):
-        items_by_id[media_id].position = position
-    db.session.commit()
-    return ad

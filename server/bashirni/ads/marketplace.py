@@ -7,7 +7,7 @@ from typing import Any
 from bashirni.ads.errors import AdFieldErrorCode
 from bashirni.ads.models import Ad
 from bashirni.ads.queries import fetch_ad_page, select_ads
-from bashirni.ads.validation import list_foreign_fields
+from bashirni.ads.validation import list_other_category_fields
 from bashirni.ads.visibility import build_visibility_condition
 from bashirni.core.errors import InvalidFieldsError
 from bashirni.core.pagination import Page
@@ -44,12 +44,12 @@ def list_visible_ads(
 def validate_category(filters: Mapping[str, Any]) -> None:
     if "category" not in filters:
         return
-    foreign_fields = list_foreign_fields(filters["category"])
-    foreign_filters = [
-        name for name in filters if COMPARISONS_BY_FILTER[name][0].key in foreign_fields
+    other_category_fields = list_other_category_fields(filters["category"])
+    invalid_filters = [
+        name for name in filters if COMPARISONS_BY_FILTER[name][0].key in other_category_fields
     ]
-    if foreign_filters:
-        raise InvalidFieldsError(dict.fromkeys(foreign_filters, AdFieldErrorCode.WRONG_CATEGORY))
+    if invalid_filters:
+        raise InvalidFieldsError(dict.fromkeys(invalid_filters, AdFieldErrorCode.WRONG_CATEGORY))
 
 
 def validate_ranges(filters: Mapping[str, Any]) -> None:

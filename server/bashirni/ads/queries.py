@@ -48,7 +48,7 @@ def lock_own_ad(ad_id: int, owner_id: int) -> Ad:
 
 
 def select_ads_for_update() -> Select[Ad]:
-    # key_share gives FOR NO KEY UPDATE, which admits new rows that refer to the ad.
+    # key_share gives FOR NO KEY UPDATE, which does not block inserts that reference the ad.
     return select(Ad).with_for_update(key_share=True).execution_options(populate_existing=True)
 
 

@@ -1,4 +1,4 @@
-"""Routes for people who browse ads."""
+"""Routes for the viewers of ads."""
 
 from typing import Any
 

@@ -23,7 +23,7 @@ def list_matched_fields(category: Category) -> tuple[str, ...]:
     return ("price", "area_id", *FIELDS_BY_CATEGORY[category])
 
 
-def list_foreign_fields(category: Category) -> tuple[str, ...]:
+def list_other_category_fields(category: Category) -> tuple[str, ...]:
     """Return the fields that belong to the other category."""
     return FIELDS_BY_CATEGORY[Category.CAR if category == Category.PROPERTY else Category.PROPERTY]
 
@@ -49,7 +49,9 @@ def find_missing_fields(ad: Ad) -> CodesByField:
 
 
 def find_conflicting_fields(ad: Ad) -> CodesByField:
-    names = [name for name in list_foreign_fields(ad.category) if getattr(ad, name) is not None]
+    names = [
+        name for name in list_other_category_fields(ad.category) if getattr(ad, name) is not None
+    ]
     if names:
         return dict.fromkeys(names, AdFieldErrorCode.WRONG_CATEGORY)
     if is_model_of_other_make(ad.model_id, ad.make_id):

@@ -14,7 +14,7 @@ from bashirni.core.hashing import compute_keyed_hash
 def record_view(ad_id: int, viewer_id: int | None, device_id: str | None) -> None:
     """A signed-in view replaces that day's guest view from the same device.
 
-    A guest without a `device_id` cannot be told from other guests, and is not counted.
+    A guest without a `device_id` cannot be distinguished from other guests, and is not counted.
     """
     ad = get_readable_ad(ad_id, viewer_id)
     device_key = f"device:{compute_keyed_hash('device', device_id)}" if device_id else None
@@ -26,7 +26,7 @@ def record_view(ad_id: int, viewer_id: int | None, device_id: str | None) -> Non
     if viewer_id is not None and device_key:
         count_change -= delete_view(ad_id, device_key)
     if count_change:
-        # updated_at is indexed. Leaving it unchanged spares an entry in every index of the table.
+        # updated_at is indexed. Leaving it unchanged allows a heap-only (HOT) update.
         db.session.execute(
             update(Ad)
             .where(Ad.id == ad_id)

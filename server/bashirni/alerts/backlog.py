@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, Select, func, select
 from bashirni.accounts.models import User
 from bashirni.ads.models import Ad, AdState, MatchJob
 from bashirni.alerts.models import PendingPush
-from bashirni.alerts.quiet_hours import get_last_quiet_hours_end, is_in_quiet_hours
+from bashirni.alerts.quiet_hours import build_last_quiet_hours_end, build_quiet_hours_condition
 from bashirni.core.clock import get_current_time
 from bashirni.core.database import db
 from bashirni.core.task_queue import enqueue_task
@@ -36,7 +36,7 @@ def get_oldest_pending_alert_age() -> timedelta:
     oldest_push = (
         select(func.min(build_push_wait_start(now)))
         .join_from(PendingPush, User)
-        .where(~is_in_quiet_hours(now))
+        .where(~build_quiet_hours_condition(now))
     )
     oldest_time = func.least(oldest_job.scalar_subquery(), oldest_push.scalar_subquery())
     return now - (db.session.scalar(select(oldest_time)) or now)
@@ -44,7 +44,7 @@ def get_oldest_pending_alert_age() -> timedelta:
 
 def build_push_wait_start(now: datetime) -> ColumnElement[datetime]:
     """Return the creation of a `PendingPush`, or the end of its `User`'s quiet hours if later."""
-    return func.greatest(PendingPush.created_at, get_last_quiet_hours_end(now))
+    return func.greatest(PendingPush.created_at, build_last_quiet_hours_end(now))
 
 
 def select_runnable_jobs() -> Select[MatchJob]:

@@ -9,7 +9,7 @@ from bashirni.alerts.models import PendingPush
 from bashirni.alerts.push_batches import Device, PushBatch, load_push_batch
 from bashirni.alerts.push_windows import claim_users, find_due_user_ids
 from bashirni.core.clock import get_current_time
-from bashirni.core.database import db, is_in_array
+from bashirni.core.database import build_in_array_condition, db
 from bashirni.core.task_queue import enqueue_after_commit
 from bashirni.gateways.container import get_gateways
 from bashirni.gateways.push import PushOutcome
@@ -47,7 +47,7 @@ def record_outcomes(batch: PushBatch, outcomes: dict[Device, PushOutcome]) -> No
     finished_user_ids = batch.pending_ads_by_user_id.keys() - retry_user_ids
     finished_ids = batch.list_pending_push_ids(finished_user_ids)
     db.session.execute(
-        delete(PendingPush).where(is_in_array(PendingPush.id, finished_ids)),
+        delete(PendingPush).where(build_in_array_condition(PendingPush.id, finished_ids)),
         execution_options={"synchronize_session": False},
     )
     for device in outcomes.keys() - failed_devices:
@@ -69,14 +69,14 @@ def mark_session_completed(pending_push_ids: list[int], session_id: int) -> None
     )
     db.session.execute(
         update(PendingPush)
-        .where(is_in_array(PendingPush.id, pending_push_ids))
+        .where(build_in_array_condition(PendingPush.id, pending_push_ids))
         .values(completed_session_ids=session_ids)
     )
 
 
 def count_failed_attempt(pending_push_ids: list[int]) -> None:
     """Leave the rows for the next window, except those that have used up their attempts."""
-    is_failed = is_in_array(PendingPush.id, pending_push_ids)
+    is_failed = build_in_array_condition(PendingPush.id, pending_push_ids)
     attempt_count = PendingPush.failed_attempt_count
     db.session.execute(
         update(PendingPush).where(is_failed).values(failed_attempt_count=attempt_count + 1)

@@ -27,14 +27,14 @@ def fetch_inbox_page(user_id: int, cursor: str | None) -> Page[InboxEntry]:
         select_ads()
         .add_columns(Alert.id, Alert.is_read, Alert.created_at)
         .join(Alert, Alert.ad_id == Ad.id)
-        .where(is_in_inbox(user_id))
+        .where(build_inbox_condition(user_id))
     )
     page = fetch_page(statement, [Alert.id], cursor)
     return Page([InboxEntry(*row) for row in page.items], page.next_cursor)
 
 
 def count_unread_alerts(user_id: int) -> int:
-    unread_ids = select(Alert.id).join(Ad).where(is_in_inbox(user_id), ~Alert.is_read)
+    unread_ids = select(Alert.id).join(Ad).where(build_inbox_condition(user_id), ~Alert.is_read)
     statement = select(func.count()).select_from(unread_ids.limit(MAX_RESULT_COUNT).subquery())
     return db.session.scalars(statement).one()
 
@@ -48,5 +48,5 @@ def mark_alerts_read(user_id: int, up_to_alert_id: int) -> None:
     db.session.commit()
 
 
-def is_in_inbox(user_id: int) -> ColumnElement[bool]:
+def build_inbox_condition(user_id: int) -> ColumnElement[bool]:
     return and_(Alert.user_id == user_id, build_visibility_condition(user_id))

@@ -10,7 +10,7 @@ from sqlalchemy import select
 
 from bashirni.accounts.models import DeviceSession
 from bashirni.accounts.sessions import find_session_by_token
-from bashirni.core.database import db, is_in_array
+from bashirni.core.database import build_in_array_condition, db
 from bashirni.core.settings import Settings
 from bashirni.gateways.container import get_gateways
 from bashirni.gateways.live_updates import get_session_room
@@ -28,7 +28,7 @@ def attach_socket_server(app: Flask, async_mode: Literal["threading", "gevent"])
         "client_manager": socketio.RedisManager(queue_url) if queue_url else None,
         # Without long polling, the socket processes need no sticky sessions.
         "transports": ["websocket"],
-        # The credential is a token in the handshake, not a cookie, so another origin gains nothing.
+        # The credential is a token in the handshake, not a cookie, so CSRF does not apply.
         "cors_allowed_origins": "*",
         "max_http_buffer_size": MAX_MESSAGE_SIZE_BYTES,
     }
@@ -49,5 +49,7 @@ def authenticate_connection(auth: object = None) -> bool:
 
 def notify_users(user_ids: Collection[int]) -> None:
     """Emit to the sessions that are valid now, so that a revoked one receives nothing."""
-    statement = select(DeviceSession.id).where(is_in_array(DeviceSession.user_id, user_ids))
+    statement = select(DeviceSession.id).where(
+        build_in_array_condition(DeviceSession.user_id, user_ids)
+    )
     get_gateways().live_updates.notify_sessions(db.session.scalars(statement).all())

@@ -25,7 +25,7 @@ def run_match_job(ad_id: int) -> None:
     # The ad is locked before its job, in the same order as an edit locks them.
     active_ad = select(Ad).filter_by(id=ad_id, state=AdState.ACTIVE)
     ad = db.session.scalar(active_ad.with_for_update(read=True, of=Ad))
-    job_created_at = take_match_job(ad_id) if ad else None
+    job_created_at = claim_match_job(ad_id) if ad else None
     user_ids = record_matches(ad, job_created_at) if ad and job_created_at else []
     if user_ids:
         enqueue_after_commit("alerts.send_pushes")
@@ -34,7 +34,7 @@ def run_match_job(ad_id: int) -> None:
         notify_users(user_ids)
 
 
-def take_match_job(ad_id: int) -> datetime | None:
+def claim_match_job(ad_id: int) -> datetime | None:
     """Delete the job in the current transaction and return its creation time."""
     job = select(MatchJob.ad_id).filter_by(ad_id=ad_id).with_for_update(skip_locked=True)
     statement = delete(MatchJob).where(MatchJob.ad_id.in_(job)).returning(MatchJob.created_at)

@@ -22,7 +22,7 @@ class Alert(Base):
 
 
 class PendingPush(Base):
-    """An ad that at least one of a user's devices has yet to be told about."""
+    """An ad whose push has not yet been sent to all of a user's devices."""
 
     __tablename__ = "pending_push"
 

@@ -16,7 +16,7 @@ from bashirni.alerts.backlog import build_push_wait_start
 from bashirni.alerts.models import PendingPush
 from bashirni.alerts.push_text import format_push_text
 from bashirni.core.clock import get_current_time
-from bashirni.core.database import db, is_in_array
+from bashirni.core.database import build_in_array_condition, db
 from bashirni.gateways.push import Platform, PushMessage
 from bashirni.matching.rule import ROW_IS_MATCH
 from bashirni.searches.models import SavedSearch
@@ -83,7 +83,7 @@ def load_pending_ads(user_ids: Sequence[int]) -> dict[int, list[PendingAd]]:
             is_deliverable,
             wait_start_time.scalar_subquery(),
         )
-        .where(is_in_array(PendingPush.user_id, user_ids))
+        .where(build_in_array_condition(PendingPush.user_id, user_ids))
         .order_by(PendingPush.id)
     )
     pending_ads_by_user_id = defaultdict(list)
@@ -95,7 +95,10 @@ def load_pending_ads(user_ids: Sequence[int]) -> dict[int, list[PendingAd]]:
 def load_devices(user_ids: Sequence[int]) -> list[Device]:
     statement = select(
         DeviceSession.id, DeviceSession.user_id, DeviceSession.push_token, DeviceSession.platform
-    ).where(is_in_array(DeviceSession.user_id, user_ids), DeviceSession.push_token.is_not(None))
+    ).where(
+        build_in_array_condition(DeviceSession.user_id, user_ids),
+        DeviceSession.push_token.is_not(None),
+    )
     return [Device._make(row) for row in db.session.execute(statement)]
 
 
@@ -103,7 +106,7 @@ class MessageComposer:
     def __init__(self, pending_ads_by_user_id: dict[int, list[PendingAd]]) -> None:
         self._pending_ads_by_user_id = pending_ads_by_user_id
         ad_ids = {item.ad_id for items in pending_ads_by_user_id.values() for item in items}
-        ads = db.session.scalars(select(Ad).where(is_in_array(Ad.id, ad_ids)))
+        ads = db.session.scalars(select(Ad).where(build_in_array_condition(Ad.id, ad_ids)))
         self._ads_by_id = {ad.id: ad for ad in ads}
         self._format_text = cache(format_push_text)
 

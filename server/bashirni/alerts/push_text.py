@@ -3,7 +3,7 @@
 from bashirni.ads.models import Ad
 from bashirni.ads.summary import summarize_ad
 
-PUSH_TITLE = "أبشر! لقينا لك إعلانًا يطابق طلبك"
+PUSH_TITLE = "أبشر! لقينا لك إعلاناً يطابق طلبك"
 MERGED_PUSH_TITLE = "أبشر! لقينا لك إعلانات تطابق طلبك"
 
 
@@ -23,5 +23,5 @@ def format_other_ad_count(count: int) -> str:
     if 3 <= count % 100 <= 10:
         return f"{count} إعلانات أخرى"
     if count % 100 >= 11:
-        return f"{count} إعلانًا آخر"
+        return f"{count} إعلاناً آخر"
     return f"{count} إعلان آخر"

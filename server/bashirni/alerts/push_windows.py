@@ -8,8 +8,8 @@ from sqlalchemy.dialects.postgresql import insert
 
 from bashirni.accounts.models import User
 from bashirni.alerts.models import PendingPush, PushWindow
-from bashirni.alerts.quiet_hours import is_in_quiet_hours
-from bashirni.core.database import db, is_in_array
+from bashirni.alerts.quiet_hours import build_quiet_hours_condition
+from bashirni.core.database import build_in_array_condition, db
 
 PUSH_WINDOW = timedelta(seconds=30)
 
@@ -17,7 +17,7 @@ PUSH_WINDOW = timedelta(seconds=30)
 def find_due_user_ids(now: datetime, limit: int) -> Sequence[int]:
     pending = select(PendingPush.user_id).distinct().subquery()
     # Scalar subqueries make the cost proportional to the pending users; a join scans all users.
-    is_quiet = select(is_in_quiet_hours(now)).where(User.id == pending.c.user_id)
+    is_quiet = select(build_quiet_hours_condition(now)).where(User.id == pending.c.user_id)
     window_end = select(PushWindow.next_push_at).where(PushWindow.user_id == pending.c.user_id)
     statement = select(pending.c.user_id).where(
         func.coalesce(window_end.scalar_subquery(), now) <= now, ~is_quiet.scalar_subquery()
@@ -30,7 +30,7 @@ def claim_users(user_ids: Sequence[int], now: datetime) -> Sequence[int]:
     window_end = now + PUSH_WINDOW
     windows = (
         select(User.id, literal(window_end))
-        .where(is_in_array(User.id, user_ids))
+        .where(build_in_array_condition(User.id, user_ids))
         # A common lock order keeps two senders from deadlocking.
         .order_by(User.id)
         .with_for_update(read=True, key_share=True, skip_locked=True)

@@ -8,7 +8,7 @@ from bashirni.accounts.models import User
 from bashirni.core.clock import KUWAIT_TIME_ZONE
 
 
-def is_in_quiet_hours(now: datetime) -> ColumnElement[bool]:
+def build_quiet_hours_condition(now: datetime) -> ColumnElement[bool]:
     local_time = now.astimezone(KUWAIT_TIME_ZONE).time()
     start, end = User.quiet_hours_start, User.quiet_hours_end
     return case(
@@ -18,7 +18,7 @@ def is_in_quiet_hours(now: datetime) -> ColumnElement[bool]:
     )
 
 
-def get_last_quiet_hours_end(now: datetime) -> ColumnElement[datetime]:
+def build_last_quiet_hours_end(now: datetime) -> ColumnElement[datetime]:
     """Return the latest end of the user's quiet hours up to `now`; NULL when they are off."""
     local_now = now.astimezone(KUWAIT_TIME_ZONE)
     has_ended_today = User.quiet_hours_end <= local_now.time()

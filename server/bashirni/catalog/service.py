@@ -31,7 +31,7 @@ def build_governorate(record: JsonObject) -> Governorate:
 def build_make(record: JsonObject) -> CarMake:
     make_id = record["id"]
     models = [CarModel(*read_entry_fields(model), make_id) for model in record["models"]]
-    other_model = CarModel(f"{make_id}-other", "موديل آخر", "Other", (), make_id, is_unlisted=True)
+    other_model = CarModel(f"{make_id}-other", "طراز آخر", "Other", (), make_id, is_unlisted=True)
     return CarMake(*read_entry_fields(record), (*models, other_model))
 
 

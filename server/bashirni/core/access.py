@@ -24,5 +24,5 @@ def get_access_level(view: Callable[..., Any]) -> AccessLevel | None:
 
 
 def public(view: View) -> View:
-    """Mark a route whose response does not depend on who asks."""
+    """Mark a route whose response does not depend on the requester."""
     return declare_access_level(view, AccessLevel.PUBLIC)

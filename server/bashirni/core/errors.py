@@ -64,7 +64,7 @@ class ApiError(Exception):
 
 
 class NotFoundError(ApiError):
-    """The resource is missing, hidden or another user's; the client cannot tell which."""
+    """The resource is missing, hidden or another user's; the response is the same for each."""
 
     def __init__(self, resource_name: str, resource_id: object) -> None:
         message = f"No {resource_name} with id {resource_id} was found."

@@ -59,17 +59,17 @@ def create_log_formatter(renderer: Processor | None = None) -> logging.Formatter
 
 
 def register_request_logging(app: Flask) -> None:
-    app.before_request(start_request_log)
-    app.after_request(finish_request_log)
+    app.before_request(bind_request_context)
+    app.after_request(log_request)
 
 
-def start_request_log() -> None:
+def bind_request_context() -> None:
     g.request_id = uuid.uuid4().hex
     g.request_start_time = time.perf_counter()
     structlog.contextvars.bind_contextvars(request_id=g.request_id)
 
 
-def finish_request_log(response: Response) -> Response:
+def log_request(response: Response) -> Response:
     logger.info(
         "request",
         method=request.method,

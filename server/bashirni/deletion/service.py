@@ -13,7 +13,7 @@ from bashirni.core.clock import get_current_time
 from bashirni.core.database import db
 from bashirni.core.task_queue import enqueue_after_commit
 from bashirni.media.purging import delete_ad_files
-from bashirni.moderation.actions import withdraw_user
+from bashirni.moderation.actions import deactivate_user
 from bashirni.searches.models import SavedSearch
 
 
@@ -21,7 +21,7 @@ def delete_account(user: User) -> None:
     """Free the phone number, end the sessions, and take the ads and searches out of every list."""
     lock_phone(str(user.phone))
     # Ads, then the user, then searches: matching locks rows in this order, so neither deadlocks.
-    withdraw_user(user.id)
+    deactivate_user(user.id)
     db.session.execute(
         update(User)
         .where(User.id == user.id)

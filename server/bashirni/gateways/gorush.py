@@ -60,7 +60,7 @@ class GorushPushGateway:
         notifications = build_notifications(messages, self._ios_topic)
         batches = split_into_batches(notifications, MAX_NOTIFICATIONS_PER_REQUEST)
         failures: dict[str, PushOutcome] = {}
-        # Concurrent, so that a slow request neither delays the others nor outlasts the lease.
+        # Concurrent, so that a slow request neither delays the others nor exceeds the lease.
         with ThreadPoolExecutor(MAX_CONCURRENT_REQUESTS) as executor:
             for batch_failures in executor.map(self._send_batch, batches):
                 failures |= batch_failures
@@ -95,7 +95,7 @@ def collect_failures(
         if entry.token:
             failures[entry.token] = OUTCOME_BY_ERROR.get(entry.error, PushOutcome.TRANSIENT_FAILURE)
         else:
-            # The whole notification failed, which says nothing about its tokens' validity.
+            # The whole notification failed, so its tokens may still be valid.
             failures |= dict.fromkeys(
                 tokens_by_id.get(entry.notif_id, []), PushOutcome.TRANSIENT_FAILURE
             )

@@ -1,4 +1,4 @@
-"""Live updates: a Socket.IO event without data that tells open apps to refetch."""
+"""Live updates: a Socket.IO event without data on which connected apps refetch."""
 
 from collections.abc import Collection
 from typing import Protocol
@@ -11,7 +11,7 @@ REDIS_TIMEOUT_SEC = 0.2
 
 class LiveUpdateGateway(Protocol):
     def notify_sessions(self, session_ids: Collection[int]) -> None:
-        """Tell the connected devices of `session_ids` that their alerts changed."""
+        """Emit `ALERTS_CHANGED_EVENT` to the connections of `session_ids`."""
 
 
 class SocketIoLiveUpdateGateway:

@@ -21,7 +21,7 @@ COMPARED_FIELDS_BY_CATEGORY = {
 COMPARABLE_YEAR_GAP = 1
 # Quartiles, unlike the extremes, do not move when one ad has a mistyped price.
 QUARTILES = (0.25, 0.5, 0.75)
-# A price below half of the range or above twice the range is probably a mistake.
+# A price below half of the range or above twice the range is probably an input error.
 PLAUSIBILITY_FACTOR = 2
 
 

@@ -75,9 +75,9 @@ def compare_search_with_ad(search: SearchOperands, ad: AdOperands) -> Comparison
     return Comparison(
         is_same_kind=and_(
             search.category == ad.category,
-            is_unset_or_equal(search.property_type, ad.property_type, ANY_TEXT),
-            is_unset_or_equal(search.make_id, ad.make_id, ANY_TEXT),
-            is_unset_or_equal(search.model_id, ad.model_id, ANY_TEXT),
+            build_wildcard_equality(search.property_type, ad.property_type, ANY_TEXT),
+            build_wildcard_equality(search.make_id, ad.make_id, ANY_TEXT),
+            build_wildcard_equality(search.model_id, ad.model_id, ANY_TEXT),
         ),
         checks={
             MissedField.PRICE: check_price(search, ad),
@@ -101,8 +101,8 @@ def check_price(search: SearchOperands, ad: AdOperands) -> CriterionCheck:
 def check_rooms(search: SearchOperands, ad: AdOperands) -> CriterionCheck:
     lowest, highest = search.rooms - ROOMS_TOLERANCE, search.rooms + ROOMS_TOLERANCE
     return CriterionCheck(
-        is_met=is_unset_or_equal(search.rooms, ad.rooms, ANY_ROOMS),
-        is_within_tolerance=is_in_range(ad.rooms, lowest, highest),
+        is_met=build_wildcard_equality(search.rooms, ad.rooms, ANY_ROOMS),
+        is_within_tolerance=build_range_condition(ad.rooms, lowest, highest),
         missed_by=format_gap(ad.rooms - search.rooms),
     )
 
@@ -111,8 +111,8 @@ def check_year(search: SearchOperands, ad: AdOperands) -> CriterionCheck:
     lowest, highest = search.year_min - YEAR_TOLERANCE, search.year_max + YEAR_TOLERANCE
     missed_bound = case((ad.year < search.year_min, search.year_min), else_=search.year_max)
     return CriterionCheck(
-        is_met=is_in_range(ad.year, search.year_min, search.year_max),
-        is_within_tolerance=is_in_range(ad.year, lowest, highest),
+        is_met=build_range_condition(ad.year, search.year_min, search.year_max),
+        is_within_tolerance=build_range_condition(ad.year, lowest, highest),
         missed_by=format_gap(ad.year - missed_bound),
     )
 
@@ -142,11 +142,11 @@ def check_area(search: SearchOperands, ad: AdOperands) -> CriterionCheck:
     )
 
 
-def is_unset_or_equal(criterion: Operand, value: Operand, wildcard: Operand) -> Condition:
+def build_wildcard_equality(criterion: Operand, value: Operand, wildcard: Operand) -> Condition:
     return func.coalesce(criterion, wildcard).in_([wildcard, value])
 
 
-def is_in_range(value: Operand, lowest: Operand, highest: Operand) -> Condition:
+def build_range_condition(value: Operand, lowest: Operand, highest: Operand) -> Condition:
     """Return whether `value` is within the inclusive bounds; a NULL bound is open."""
     return and_(or_(lowest.is_(None), value >= lowest), or_(highest.is_(None), value <= highest))
 

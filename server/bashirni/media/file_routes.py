@@ -25,7 +25,7 @@ CACHE_LIFETIME_SEC = int(timedelta(days=365).total_seconds())
 @blueprint.alt_response(206, description="The bytes that `Range` names.", success=True)
 def get_media_file(key: str) -> Response:
     """Serve a processed image or video. The content of a URL never changes."""
-    file = _open_rendition(key)
+    file = open_rendition(key)
     size_bytes = file.seek(0, os.SEEK_END)
     file.seek(0)
     media_type = MEDIA_TYPES_BY_EXTENSION[key.rpartition(".")[2]]
@@ -41,7 +41,7 @@ def get_media_file(key: str) -> Response:
     return response
 
 
-def _open_rendition(key: str) -> IO[bytes]:
+def open_rendition(key: str) -> IO[bytes]:
     if re.fullmatch(RENDITION_KEY_PATTERN, key):
         with suppress(FileNotFoundError):
             return get_gateways().storage.open_file(key)

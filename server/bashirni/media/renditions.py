@@ -18,16 +18,16 @@ from bashirni.media.videos import remux_video
 
 def store_renditions(media: Media, source: IO[bytes]) -> None:
     """Process `source` and mark `media` ready, or raise `InvalidMediaError`. Does not commit."""
-    store = _store_photo if media.kind is MediaKind.PHOTO else _store_video
+    store = store_photo if media.kind is MediaKind.PHOTO else store_video
     thumbnail = store(media, source)
-    media.thumbnail_key = _save_rendition(media, io.BytesIO(thumbnail.card_webp), "webp")
+    media.thumbnail_key = save_rendition(media, io.BytesIO(thumbnail.card_webp), "webp")
     media.blurhash = thumbnail.blurhash
     media.status = MediaStatus.READY
 
 
 def save_video_rendition(media: Media, video_path: Path) -> str:
     with video_path.open("rb") as video_file:
-        return _save_rendition(media, video_file, "mp4")
+        return save_rendition(media, video_file, "mp4")
 
 
 @contextmanager
@@ -36,14 +36,14 @@ def create_temporary_video_path() -> Iterator[Path]:
         yield Path(directory) / "output.mp4"
 
 
-def _store_photo(media: Media, source: IO[bytes]) -> Thumbnail:
+def store_photo(media: Media, source: IO[bytes]) -> Thumbnail:
     photo = render_photo(source)
-    media.storage_key = _save_rendition(media, io.BytesIO(photo.full_jpeg), "jpg")
+    media.storage_key = save_rendition(media, io.BytesIO(photo.full_jpeg), "jpg")
     media.width, media.height = photo.width, photo.height
     return photo.thumbnail
 
 
-def _store_video(media: Media, source: IO[bytes]) -> Thumbnail:
+def store_video(media: Media, source: IO[bytes]) -> Thumbnail:
     with create_temporary_video_path() as output_path:
         video = remux_video(source, output_path)
         media.storage_key = save_video_rendition(media, output_path)
@@ -55,7 +55,7 @@ def _store_video(media: Media, source: IO[bytes]) -> Thumbnail:
     return video.thumbnail
 
 
-def _save_rendition(media: Media, source: IO[bytes], extension: str) -> str:
+def save_rendition(media: Media, source: IO[bytes], extension: str) -> str:
     key = generate_rendition_key(media, extension)
     get_gateways().storage.save_file(key, source)
     return key

@@ -28,7 +28,7 @@ def enqueue_due_transcodes() -> None:
 
 def transcode_media(media_id: int) -> None:
     """Transcode `media_id` if it is due. After a failure it is due again when the lease ends."""
-    source_key = _claim_transcode(media_id)
+    source_key = claim_transcode(media_id)
     if source_key is None:
         return
     with create_temporary_video_path() as output_path:
@@ -45,7 +45,7 @@ def transcode_media(media_id: int) -> None:
         db.session.commit()
 
 
-def _claim_transcode(media_id: int) -> str | None:
+def claim_transcode(media_id: int) -> str | None:
     source_key = db.session.scalar(
         update(Media)
         .where(Media.id == media_id, build_due_condition())

@@ -17,15 +17,15 @@ BT2020_TO_BT709 = "all=bt709:iall=bt2020:itrc=bt2020-10"
 
 
 def get_upright_size(frame: VideoFrame) -> tuple[int, int]:
-    is_sideways = frame.rotation % 180 == 90
-    return (frame.height, frame.width) if is_sideways else (frame.width, frame.height)
+    is_transposed = frame.rotation % 180 == 90
+    return (frame.height, frame.width) if is_transposed else (frame.width, frame.height)
 
 
 class FrameConverter:
     """Converts the frames of `stream`, whose geometry and colours `first_frame` describes."""
 
     def __init__(self, stream: VideoStream, first_frame: VideoFrame, pixel_format: str) -> None:
-        filters = [*_list_filters(stream, first_frame), ("format", pixel_format)]
+        filters = [*list_filters(stream, first_frame), ("format", pixel_format)]
         self._graph = Graph()
         self._graph.link_nodes(
             self._graph.add_buffer(template=first_frame, time_base=stream.time_base),
@@ -38,8 +38,8 @@ class FrameConverter:
         return self._graph.vpull()
 
 
-def _list_filters(stream: VideoStream, frame: VideoFrame) -> list[tuple[str, str]]:
-    size = _compute_scaled_size(stream, frame)
+def list_filters(stream: VideoStream, frame: VideoFrame) -> list[tuple[str, str]]:
+    size = compute_scaled_size(stream, frame)
     if frame.color_primaries == ColorPrimaries.BT2020:
         filters = [("scale", size), ("colorspace", BT2020_TO_BT709)]
     else:
@@ -47,7 +47,7 @@ def _list_filters(stream: VideoStream, frame: VideoFrame) -> list[tuple[str, str
     return [*filters, ("setsar", "1"), *ROTATION_FILTERS.get(frame.rotation % 360, [])]
 
 
-def _compute_scaled_size(stream: VideoStream, frame: VideoFrame) -> str:
+def compute_scaled_size(stream: VideoStream, frame: VideoFrame) -> str:
     display_width = frame.width * float(stream.sample_aspect_ratio or 1)
     scale = min(1, MAX_SHORT_EDGE / min(display_width, frame.height))
     # 4:2:0 chroma needs even dimensions.

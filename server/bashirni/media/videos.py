@@ -40,9 +40,9 @@ def remux_video(source: IO[bytes], output_path: Path) -> RemuxedVideo:
     with open_video(source) as video:
         frame = decode_first_frame(video)
         poster = FrameConverter(video.video_stream, frame, "rgb24").convert_frame(frame)
-        needs_transcoding = not _is_playable_everywhere(video.video_stream, frame)
-    with open_video(source) as video, _open_output(output_path) as output:
-        _copy_streams(video, output, timing.dts_offset)
+        needs_transcoding = not is_universally_supported(video.video_stream, frame)
+    with open_video(source) as video, open_output(output_path) as output:
+        copy_streams(video, output, timing.dts_offset)
     width, height = get_upright_size(frame)
     thumbnail = render_thumbnail(poster.to_image())
     return RemuxedVideo(width, height, timing.duration_sec, thumbnail, needs_transcoding)
@@ -54,15 +54,15 @@ def transcode_video(source: IO[bytes], output_path: Path) -> tuple[int, int]:
         frame = decode_first_frame(video)
         converter = FrameConverter(video.video_stream, frame, "yuv420p")
         frame = converter.convert_frame(frame)
-    with open_video(source) as video, _open_output(output_path) as output:
-        video_output = _add_h264_stream(output, video.video_stream, frame)
+    with open_video(source) as video, open_output(output_path) as output:
+        video_output = add_h264_stream(output, video.video_stream, frame)
         audio_writer = AudioWriter(video.audio_stream, output)
         for packet in video.read_packets():
             if packet.stream_index == video.video_stream.index:
-                _encode_frames(video.video_stream.decode(packet), converter, video_output, output)
+                encode_frames(video.video_stream.decode(packet), converter, video_output, output)
             else:
                 audio_writer.write_packet(packet)
-        _encode_frames(video.video_stream.decode(None), converter, video_output, output)
+        encode_frames(video.video_stream.decode(None), converter, video_output, output)
         output.mux(video_output.encode(None))
         audio_writer.flush_encoder()
     return frame.width, frame.height
@@ -96,7 +96,7 @@ class AudioWriter:
             self._output.mux(self._encoder_stream.encode(None))
 
 
-def _is_playable_everywhere(stream: VideoStream, frame: VideoFrame) -> bool:
+def is_universally_supported(stream: VideoStream, frame: VideoFrame) -> bool:
     return (
         stream.cctx.name == "h264"
         and frame.format.name in UNIVERSAL_PIXEL_FORMATS
@@ -104,11 +104,11 @@ def _is_playable_everywhere(stream: VideoStream, frame: VideoFrame) -> bool:
     )
 
 
-def _open_output(output_path: Path) -> OutputContainer:
+def open_output(output_path: Path) -> OutputContainer:
     return av.open(output_path, "w", format="mp4", container_options=MUXER_OPTIONS)
 
 
-def _copy_streams(video: VideoInput, output: OutputContainer, dts_offset: int) -> None:
+def copy_streams(video: VideoInput, output: OutputContainer, dts_offset: int) -> None:
     video_output = output.add_stream_from_template(video.video_stream, opaque=True)
     if video.video_stream.cctx.name == "hevc":
         # iOS does not play the muxer's default tag, `hev1`.
@@ -124,7 +124,7 @@ def _copy_streams(video: VideoInput, output: OutputContainer, dts_offset: int) -
     audio_writer.flush_encoder()
 
 
-def _add_h264_stream(
+def add_h264_stream(
     output: OutputContainer, input_stream: VideoStream, frame: VideoFrame
 ) -> VideoStream:
     stream = output.add_stream("h264", rate=input_stream.average_rate, options=H264_OPTIONS)
@@ -139,7 +139,7 @@ def _add_h264_stream(
     return stream
 
 
-def _encode_frames(
+def encode_frames(
     frames: list[VideoFrame],
     converter: FrameConverter,
     stream: VideoStream,

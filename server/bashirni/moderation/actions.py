@@ -1,4 +1,4 @@
-"""What an operator can do. Each action is recorded in the transaction that performs it."""
+"""The operator's actions. Each action is recorded in the transaction that performs it."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -36,7 +36,7 @@ def dismiss_report(report_id: int, decision: Decision) -> None:
     )
 
 
-def remove_reported_ad(ad_id: int, decision: Decision) -> None:
+def remove_ad_with_reason(ad_id: int, decision: Decision) -> None:
     """Remove the ad and close its reports. Its owner sees the decision's reason in My Ads."""
     ad = db.session.scalar(select_ads_for_update().where(Ad.id == ad_id))
     if ad is None or ad.state == AdState.REMOVED:
@@ -54,7 +54,7 @@ def ban_phone(phone: str, decision: Decision) -> None:
     db.session.add(Ban(phone_hash=hash_phone(phone)))
     user = find_user_by_phone(phone)
     if user is not None:
-        withdraw_user(user.id, decision.reason)
+        deactivate_user(user.id, decision.reason)
         resolve_reports(Report.advertiser_id == user.id)
     commit_action(ActionKind.BAN, decision, user.id if user else None)
 
@@ -68,7 +68,7 @@ def unban_phone(phone: str, decision: Decision) -> None:
     commit_action(ActionKind.UNBAN, decision, user.id if user else None)
 
 
-def withdraw_user(user_id: int, removal_reason: str | None = None) -> None:
+def deactivate_user(user_id: int, removal_reason: str | None = None) -> None:
     """End the user's sessions and remove their ads, in the current transaction."""
     revoke_user_sessions(user_id)
     remaining_ads = select_ads_for_update().where(

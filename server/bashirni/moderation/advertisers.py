@@ -20,7 +20,7 @@ def get_advertiser(user_id: int) -> User:
 
 
 def get_published_ad(ad_id: int) -> Ad:
-    """Return an ad that is or was public, so that pausing it does not evade a report."""
+    """Return an ad that is or was public, so that a paused ad can be reported too."""
     ad = db.session.scalar(select(Ad).where(Ad.id == ad_id, Ad.published_at.is_not(None)))
     if ad is None:
         raise NotFoundError("ad", ad_id)

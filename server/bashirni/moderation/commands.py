@@ -93,8 +93,8 @@ def dismiss_report(decision: Decision, report_id: int) -> None:
 @click.argument("ad_id", type=ID_TYPE)
 @pass_decision
 def remove_ad(decision: Decision, ad_id: int) -> None:
-    """Remove an ad and its files for good. AD_ID is its reference number."""
-    actions.remove_reported_ad(ad_id, decision)
+    """Permanently remove an ad and its files. AD_ID is its reference number."""
+    actions.remove_ad_with_reason(ad_id, decision)
     click.echo(f"Removed ad {ad_id}.")
 
 
@@ -102,7 +102,7 @@ def remove_ad(decision: Decision, ad_id: int) -> None:
 @add_account_options
 @pass_decision
 def ban_account(decision: Decision, user_id: int | None, phone: str | None) -> None:
-    """Ban an account's number, end its sessions and remove its ads for good."""
+    """Ban an account's number, end its sessions and permanently remove its ads."""
     actions.ban_phone(resolve_phone(user_id, phone), decision)
     click.echo("Banned the number.")
 

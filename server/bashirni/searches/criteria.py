@@ -1,4 +1,4 @@
-"""What a search asks for, whether or not it is saved."""
+"""The criteria of a saved or unsaved search."""
 
 from collections.abc import Mapping
 from dataclasses import dataclass, replace

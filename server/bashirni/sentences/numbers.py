@@ -16,37 +16,37 @@ def merge_numbers(tokens: list[Token]) -> list[Token]:
     for index, token in enumerate(tokens):
         previous = merged[-1] if merged and merged[-1].kind in NUMBER_KINDS else None
         following = tokens[index + 1] if index + 1 < len(tokens) else None
-        number = _combine_numbers(previous, token, following) if previous else None
+        number = combine_numbers(previous, token, following) if previous else None
         if previous and number is not None:
             merged[-1] = Token(Kind.NUMBER_WORD, previous.start, token.end, number)
         elif token.kind is Kind.MULTIPLIER:
             merged.append(Token(Kind.NUMBER_WORD, token.start, token.end, token.number))
-        elif previous and _is_room_unit(previous, token):
+        elif previous and is_room_unit(previous, token):
             merged.append(Token(Kind.ROOMS_UNIT, token.start, token.end))
         else:
             merged.append(token)
     return merged
 
 
-def _is_room_unit(previous: Token, token: Token) -> bool:
+def is_room_unit(previous: Token, token: Token) -> bool:
     """Alone, غرفة is one room. In "3 غرفة" it is the unit."""
     is_singular = token.kind is Kind.ROOM_COUNT and token.number == 1
     return is_singular and previous.number <= MAX_SPOKEN_ROOM_COUNT
 
 
-def _combine_numbers(previous: Token, token: Token, following: Token | None) -> Decimal | None:
+def combine_numbers(previous: Token, token: Token, following: Token | None) -> Decimal | None:
     if token.kind is Kind.MULTIPLIER:
-        return _apply_multiplier(previous.number, token.number)
+        return apply_multiplier(previous.number, token.number)
     if previous.kind is not Kind.NUMBER_WORD:
         return None
     if token.kind is Kind.HALF and previous.number % THOUSAND == 0:
         return previous.number + THOUSAND // 2
-    if token.kind in NUMBER_KINDS and _is_addend(previous, token, following):
+    if token.kind in NUMBER_KINDS and is_addend(previous, token, following):
         return previous.number + token.number
     return None
 
 
-def _apply_multiplier(number: Decimal, multiplier: Decimal) -> Decimal | None:
+def apply_multiplier(number: Decimal, multiplier: Decimal) -> Decimal | None:
     if number < multiplier:
         return number * multiplier
     remainder = number % THOUSAND
@@ -56,12 +56,12 @@ def _apply_multiplier(number: Decimal, multiplier: Decimal) -> Decimal | None:
     return None
 
 
-def _is_addend(previous: Token, token: Token, following: Token | None) -> bool:
+def is_addend(previous: Token, token: Token, following: Token | None) -> bool:
     if following and following.kind is Kind.ROOMS_UNIT:
         return False
     if following and following.number == THOUSAND and previous.number >= THOUSAND:
         return False
     fills_lower_digits = previous.number % 10 ** len(str(int(token.number))) == 0
-    # Arabic says the units before the tens: خمسة وعشرين.
+    # In Arabic the units precede the tens: خمسة وعشرين.
     is_tens_after_units = 0 < previous.number % 100 < 10 and token.number in range(10, 100, 10)
     return fills_lower_digits or is_tens_after_units

@@ -1,4 +1,4 @@
-"""Parses a search sentence. What no rule explains is reported, never guessed."""
+"""Parses a search sentence. Tokens that no rule consumes are returned as unrecognized."""
 
 from collections import defaultdict
 from dataclasses import dataclass
@@ -10,7 +10,7 @@ from bashirni.sentences.number_rules import read_quantity
 from bashirni.sentences.numbers import merge_numbers
 from bashirni.sentences.quantities import group_quantities
 from bashirni.sentences.tokenizer import tokenize_sentence
-from bashirni.sentences.tokens import Finding, Kind, Token
+from bashirni.sentences.tokens import CriterionValue, Kind, Token
 
 CONNECTORS = {Kind.OR, Kind.ABOUT, Kind.FROM, Kind.TO, Kind.DASH}
 
@@ -28,21 +28,20 @@ def parse_sentence(text: str) -> ParsedSentence:
     tokens = [token for token in tokenize_sentence(text) if token.kind is not Kind.FILLER]
     tokens = merge_numbers(tokens)
     category = decide_category(tokens)
-    findings = read_names(tokens)
+    values = read_names(tokens)
     for quantity in group_quantities(tokens):
-        findings += read_quantity(quantity, category)
-    findings = _drop_conflicts(apply_category(findings, tokens, category))
-    return ParsedSentence(_build_criteria(findings), _list_unexplained(text, tokens, findings))
+        values += read_quantity(quantity, category)
+    values = drop_conflicts(apply_category(values, tokens, category))
+    return ParsedSentence(build_criteria(values), list_unrecognized_terms(text, tokens, values))
 
 
-def _drop_conflicts(findings: list[Finding]) -> list[Finding]:
+def drop_conflicts(values: list[CriterionValue]) -> list[CriterionValue]:
     """Drop a single-valued field that was given two values, and what depends on it."""
-    criteria = _build_criteria(findings)
+    criteria = build_criteria(values)
     conflicts = {
-        finding.field
-        for finding in findings
-        if finding.field not in LOCATION_FIELDS.values()
-        and finding.value != criteria[finding.field]
+        item.field
+        for item in values
+        if item.field not in LOCATION_FIELDS.values() and item.value != criteria[item.field]
     }
     if "make_id" in conflicts:
         conflicts.add("model_id")
@@ -50,26 +49,28 @@ def _drop_conflicts(findings: list[Finding]) -> list[Finding]:
     is_reversed = isinstance(year_min, int) and isinstance(year_max, int) and year_min > year_max
     if is_reversed or conflicts & {"year_min", "year_max"}:
         conflicts |= {"year_min", "year_max"}
-    return [finding for finding in findings if finding.field not in conflicts]
+    return [item for item in values if item.field not in conflicts]
 
 
-def _build_criteria(findings: list[Finding]) -> Criteria:
+def build_criteria(values: list[CriterionValue]) -> Criteria:
     values_by_field = defaultdict(list)
-    for finding in findings:
-        values_by_field[finding.field].append(finding.value)
+    for item in values:
+        values_by_field[item.field].append(item.value)
     return {
         field: list(dict.fromkeys(values)) if field in LOCATION_FIELDS.values() else values[0]
         for field, values in values_by_field.items()
     }
 
 
-def _list_unexplained(text: str, tokens: list[Token], findings: list[Finding]) -> list[str]:
-    """Return each run of unexplained tokens as the user wrote it."""
-    explained = {token for finding in findings for token in finding.tokens}
-    explained |= {token for token in tokens if token.kind is Kind.SEPARATOR}
+def list_unrecognized_terms(
+    text: str, tokens: list[Token], values: list[CriterionValue]
+) -> list[str]:
+    """Return each run of unconsumed tokens as the user wrote it."""
+    consumed = {token for item in values for token in item.tokens}
+    consumed |= {token for token in tokens if token.kind is Kind.SEPARATOR}
     runs = (
         [token for token in run if token.kind not in CONNECTORS]
-        for is_explained, run in groupby(tokens, key=explained.__contains__)
-        if not is_explained
+        for is_consumed, run in groupby(tokens, key=consumed.__contains__)
+        if not is_consumed
     )
     return list(dict.fromkeys(text[run[0].start : run[-1].end] for run in runs if run))

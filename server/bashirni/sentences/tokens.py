@@ -1,4 +1,4 @@
-"""The units that the rules work on: tokens in, findings out."""
+"""The rules' input (tokens) and output (criterion values)."""
 
 from dataclasses import dataclass
 from decimal import Decimal
@@ -6,7 +6,7 @@ from enum import StrEnum, auto
 
 
 class Kind(StrEnum):
-    """What a phrase means. Most members are keys of `[kinds]` in vocabulary.toml."""
+    """The type of a token. Most members are keys of `[kinds]` in vocabulary.toml."""
 
     UNKNOWN = auto()
     FILLER = auto()
@@ -57,7 +57,7 @@ class Kind(StrEnum):
 
 
 @dataclass(frozen=True)
-class Meaning:
+class LexiconEntry:
     kind: Kind
     number: Decimal = Decimal(0)
     # Several ids when a name is shared, as وانيت is by most pickups.
@@ -76,8 +76,8 @@ class Token:
 
 
 @dataclass(frozen=True)
-class Finding:
-    """A value for the criterion `field`, and the tokens that it explains."""
+class CriterionValue:
+    """A value for the criterion `field`, and the tokens that it consumes."""
 
     field: str
     value: str | int

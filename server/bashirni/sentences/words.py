@@ -33,9 +33,7 @@ class Word:
 
 
 def split_words(text: str) -> list[Word]:
-    words = (
-        Word(_normalize_word(match[0]), *match.span()) for match in WORD_PATTERN.finditer(text)
-    )
+    words = (Word(normalize_word(match[0]), *match.span()) for match in WORD_PATTERN.finditer(text))
     return [word for word in words if word.key and word.key not in LATIN_ARTICLES]
 
 
@@ -49,6 +47,6 @@ def build_phrase_key(phrase: str) -> str:
     return join_keys(split_words(phrase))
 
 
-def _normalize_word(word: str) -> str:
+def normalize_word(word: str) -> str:
     key = normalize_spelling(word).translate(EQUIVALENT_SEPARATORS)
     return key.replace("،", "") if key[:1].isdecimal() else key.replace(".", "") or key

@@ -1,4 +1,4 @@
-"""The files from which iOS and Android learn that the app may open share links."""
+"""The iOS and Android association files, which authorize the app to open share links."""
 
 from flask import Response, jsonify
 

@@ -59,4 +59,4 @@ def format_facts(ad: Ad) -> dict[str, str]:
 def format_advertiser_kind(ad: Ad) -> str:
     if ad.owner.kind != UserKind.DEALERSHIP:
         return "مالك"
-    return "معرض" if ad.category == Category.CAR else "مكتب عقاري"
+    return "معرض سيارات" if ad.category == Category.CAR else "مكتب عقاري"

@@ -24,5 +24,5 @@ def sign_in_with_code(client, phone=PHONE):
     return verify_code(client, get_sent_code(phone), phone)
 
 
-def get_outcome(response):
-    return response.status_code, response.json["code"]
+def register_push_token(client, token="token-1"):
+    return client.put("/me/push-token", json={"token": token, "platform": "ios"})

@@ -5,7 +5,6 @@ import pytest
 
 from bashirni.accounts.models import RateLimitEvent, SignInCode
 from tests.accounts.sign_in_steps import (
-    get_outcome,
     get_sent_code,
     request_code,
     sign_in_with_code,
@@ -13,6 +12,7 @@ from tests.accounts.sign_in_steps import (
 )
 from tests.support.concurrency import run_concurrently
 from tests.support.queries import count_rows
+from tests.support.responses import get_status_and_code, sort_status_codes
 
 
 def request_codes(client, clock, request_count, interval):
@@ -33,7 +33,7 @@ def test_resend_waits_while_a_code_is_outstanding(client, clock):
 
     response = request_code(client)
 
-    assert get_outcome(response) == (429, "code_recently_sent")
+    assert get_status_and_code(response) == (429, "code_recently_sent")
     assert response.json["retryAfterSec"] == 1
 
 
@@ -62,7 +62,7 @@ def test_quota_reopens_at_the_stated_time(client, clock):
 def test_concurrent_requests_send_one_code(client):
     responses = run_concurrently([partial(request_code, client)] * 8)
 
-    assert sorted(response.status_code for response in responses) == [200] + [429] * 7
+    assert sort_status_codes(responses) == [200] + [429] * 7
 
 
 def test_concurrent_requests_respect_the_hourly_quota(client, override_settings):
@@ -70,7 +70,7 @@ def test_concurrent_requests_respect_the_hourly_quota(client, override_settings)
 
     responses = run_concurrently([partial(request_code, client)] * 12)
 
-    assert sorted(response.status_code for response in responses) == [200] * 5 + [429] * 7
+    assert sort_status_codes(responses) == [200] * 5 + [429] * 7
 
 
 def test_concurrent_requests_respect_the_address_quota(client, gateways, override_settings):
@@ -107,7 +107,7 @@ def test_address_that_the_client_prepends_is_ignored(create_other_app):
 def test_gateway_failure_gives_a_clear_error(client, gateways):
     gateways.sms.is_available = False
 
-    assert get_outcome(request_code(client)) == (503, "sms_unavailable")
+    assert get_status_and_code(request_code(client)) == (503, "sms_unavailable")
 
 
 def test_gateway_failure_uses_no_quota(client, gateways, override_settings):

@@ -1,6 +1,7 @@
 import pytest
 
 from bashirni.core.clock import get_current_time
+from tests.support.responses import get_field_errors
 
 
 def test_changes_are_saved(sign_in):
@@ -48,7 +49,7 @@ def test_name_length_counts_code_points(sign_in):
 def test_invalid_name_is_refused_with_the_cause(sign_in, display_name, expected_code):
     response = sign_in(phone="+96555123456").patch("/me", json={"displayName": display_name})
 
-    assert response.json["fieldErrors"] == {"displayName": [expected_code]}
+    assert get_field_errors(response) == {"displayName": [expected_code]}
 
 
 @pytest.mark.parametrize(("start", "end"), [("23:00", "07:00"), (None, None)])

@@ -7,11 +7,9 @@ from sqlalchemy import delete, select
 from bashirni.accounts.models import DeviceSession
 from bashirni.core.database import db
 from tests.accounts.builders import create_user
+from tests.accounts.sign_in_steps import register_push_token
 from tests.support.concurrency import run_concurrently
-
-
-def register_push_token(client, token="token-1"):
-    return client.put("/me/push-token", json={"token": token, "platform": "android"})
+from tests.support.responses import get_status_and_code
 
 
 def list_push_tokens():
@@ -66,7 +64,7 @@ def test_concurrent_registrations_of_one_push_token_all_succeed(sign_in):
 def test_malformed_authorization_gives_401(client, header):
     response = client.get("/me", headers={"Authorization": header})
 
-    assert (response.status_code, response.json["code"]) == (401, "unauthenticated")
+    assert get_status_and_code(response) == (401, "unauthenticated")
 
 
 @pytest.mark.parametrize(("key", "algorithm"), [("x" * 32, "HS256"), (None, "none")])

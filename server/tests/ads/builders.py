@@ -85,3 +85,7 @@ def publish_ad(client, body=PROPERTY_BODY, **overrides):
     response = client.post(f"/ads/{ad_id}/publish")
     assert response.status_code == 200, response.json
     return response.json
+
+
+def list_ad_ids(client, query="category=property"):
+    return [int(ad["id"]) for ad in client.get(f"/ads?{query}").json["items"]]

@@ -2,6 +2,7 @@ import pytest
 
 from bashirni.ads.models import AdState
 from tests.ads.builders import create_property_ad
+from tests.support.responses import get_field_errors
 
 
 @pytest.fixture
@@ -22,7 +23,7 @@ def edit_description(owner, description):
 def test_prohibited_term_is_refused_in_any_spelling(owner, description):
     response = edit_description(owner, description)
 
-    assert response.json["fieldErrors"] == {"description": ["contains_prohibited_term"]}
+    assert get_field_errors(response) == {"description": ["contains_prohibited_term"]}
 
 
 @pytest.mark.parametrize("description", ["يوجد دش أقمار صناعية", "إقامة مريحة (وليست للبيع)"])
@@ -35,7 +36,7 @@ def test_publish_applies_terms_that_were_added_after_the_draft(owner):
 
     response = owner.post(f"/ads/{draft.id}/publish")
 
-    assert response.json["fieldErrors"] == {"description": ["contains_prohibited_term"]}
+    assert get_field_errors(response) == {"description": ["contains_prohibited_term"]}
 
 
 @pytest.mark.parametrize(
@@ -44,4 +45,4 @@ def test_publish_applies_terms_that_were_added_after_the_draft(owner):
 def test_own_phone_number_is_refused(owner, description):
     response = edit_description(owner, description)
 
-    assert response.json["fieldErrors"] == {"description": ["contains_phone_number"]}
+    assert get_field_errors(response) == {"description": ["contains_phone_number"]}

@@ -1,4 +1,3 @@
-import time
 from datetime import UTC, datetime
 
 import pytest
@@ -12,15 +11,6 @@ from tests.support.concurrency import run_concurrently
 @pytest.fixture
 def ad(app):
     return create_property_ad()
-
-
-@pytest.fixture(params=["UTC", "Asia/Tokyo"])
-def process_time_zone(request):
-    with pytest.MonkeyPatch.context() as patch:
-        patch.setenv("TZ", request.param)
-        time.tzset()
-        yield
-    time.tzset()
 
 
 def record_view(client, ad_id, device_id="device-1"):

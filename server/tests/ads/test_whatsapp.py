@@ -10,6 +10,7 @@ from bashirni.core.clock import get_current_time
 from tests.accounts.builders import create_user
 from tests.ads.builders import create_property_ad
 from tests.support.concurrency import run_concurrently
+from tests.support.responses import sort_status_codes
 
 
 def request_link(client, ad):
@@ -50,7 +51,7 @@ def test_limit_of_50_advertisers_holds_under_concurrent_requests(sign_in):
 
     responses = run_concurrently(requests)
 
-    assert sorted(response.status_code for response in responses) == [200] * 2 + [429] * 3
+    assert sort_status_codes(responses) == [200] * 2 + [429] * 3
 
 
 def test_contacted_advertiser_stays_reachable_at_the_limit(sign_in):

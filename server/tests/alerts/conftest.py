@@ -3,6 +3,7 @@ from datetime import UTC, datetime
 import pytest
 import time_machine
 
+from tests.accounts.sign_in_steps import register_push_token
 from tests.ads.builders import publish_ad
 from tests.searches.builders import save_search
 
@@ -22,7 +23,7 @@ def sign_in_device(sign_in):
 
     def create_device(push_token, user=None):
         device = sign_in(user)
-        device.put("/me/push-token", json={"token": push_token, "platform": "ios"})
+        register_push_token(device, push_token)
         return device
 
     return create_device
@@ -38,16 +39,11 @@ def seeker(sign_in_device):
 
 
 @pytest.fixture
-def advertiser(sign_in):
-    return sign_in()
-
-
-@pytest.fixture
-def publish_and_deliver(advertiser, tasks):
+def publish_and_deliver(owner, tasks):
     """Returns a function that publishes an ad, runs its tasks and returns its id."""
 
     def publish(**overrides):
-        ad_id = int(publish_ad(advertiser, **overrides)["id"])
+        ad_id = int(publish_ad(owner, **overrides)["id"])
         tasks.run_queued()
         return ad_id
 

@@ -1,3 +1,5 @@
+import pytest
+
 from bashirni.ads.match_jobs import create_match_job
 from tests.ads.builders import create_property_ad
 from tests.searches.builders import get_results, list_match_ids, list_new_counts
@@ -29,31 +31,38 @@ def test_results_and_badge_follow_an_edited_search_at_once(seeker, publish_and_d
     assert (search["newCount"], list_match_ids(seeker, seeker.search_id)) == (1, [cheaper_id])
 
 
-def test_ad_that_stops_matching_leaves_the_badge(seeker, advertiser, publish_and_deliver):
-    advertiser.patch(f"/ads/{publish_and_deliver()}", json={"price": 430})
+def test_ad_that_stops_matching_leaves_the_badge(seeker, owner, publish_and_deliver):
+    owner.patch(f"/ads/{publish_and_deliver()}", json={"price": 430})
 
     assert list_new_counts(seeker) == [0]
 
 
-def test_paused_ad_leaves_the_badge(seeker, advertiser, publish_and_deliver):
-    advertiser.post(f"/ads/{publish_and_deliver()}/pause")
+def test_paused_ad_leaves_the_badge(seeker, owner, publish_and_deliver):
+    owner.post(f"/ads/{publish_and_deliver()}/pause")
 
     assert list_new_counts(seeker) == [0]
 
 
-def test_blocking_the_advertiser_clears_the_badge(seeker, advertiser, publish_and_deliver):
+def test_blocking_the_advertiser_clears_the_badge(seeker, owner, publish_and_deliver):
     publish_and_deliver()
 
-    seeker.put(f"/me/blocks/{advertiser.user_id}")
+    seeker.put(f"/me/blocks/{owner.user_id}")
 
     assert list_new_counts(seeker) == [0]
 
 
-def test_badge_and_unread_count_are_capped_at_100(seeker, advertiser, sweep_after):
+@pytest.fixture
+def deliver_101_ads(seeker, owner, sweep_after):
     for _ in range(101):
-        create_match_job(create_property_ad(advertiser.user, photo_count=0))
-
+        create_match_job(create_property_ad(owner.user, photo_count=0))
     sweep_after(0)
 
+
+@pytest.mark.usefixtures("deliver_101_ads")
+def test_badge_is_capped_at_100(seeker):
     assert list_new_counts(seeker) == [100]
+
+
+@pytest.mark.usefixtures("deliver_101_ads")
+def test_unread_count_is_capped_at_100(seeker):
     assert seeker.get("/alerts/unread-count").json == {"unreadCount": 100}

@@ -45,24 +45,24 @@ def test_marking_read_leaves_newer_alerts_unread(seeker, publish_and_deliver):
     assert get_unread_count(seeker) == 1
 
 
-def test_another_user_can_neither_see_nor_mark_an_alert(seeker, advertiser, publish_and_deliver):
+def test_another_user_can_neither_see_nor_mark_an_alert(seeker, owner, publish_and_deliver):
     publish_and_deliver()
 
-    advertiser.post("/alerts/read", json={"upToAlertId": list_alerts(seeker)[0]["id"]})
+    owner.post("/alerts/read", json={"upToAlertId": list_alerts(seeker)[0]["id"]})
 
-    assert (list_alerts(advertiser), get_unread_count(seeker)) == ([], 1)
+    assert (list_alerts(owner), get_unread_count(seeker)) == ([], 1)
 
 
-def test_alert_of_a_removed_ad_is_hidden(seeker, advertiser, publish_and_deliver):
-    advertiser.delete(f"/ads/{publish_and_deliver()}")
+def test_alert_of_a_removed_ad_is_hidden(seeker, owner, publish_and_deliver):
+    owner.delete(f"/ads/{publish_and_deliver()}")
 
     assert (list_alerts(seeker), get_unread_count(seeker)) == ([], 0)
 
 
-def test_alert_of_a_blocked_advertiser_is_hidden(seeker, advertiser, publish_and_deliver):
+def test_alert_of_a_blocked_advertiser_is_hidden(seeker, owner, publish_and_deliver):
     publish_and_deliver()
 
-    seeker.put(f"/me/blocks/{advertiser.user_id}")
+    seeker.put(f"/me/blocks/{owner.user_id}")
 
     assert (list_alerts(seeker), get_unread_count(seeker)) == ([], 0)
 
@@ -78,12 +78,10 @@ def test_pruning_deletes_alerts_older_than_30_days(seeker, clock, tasks, publish
     assert list_alerted_ad_ids(seeker) == [recent_id]
 
 
-def test_pruning_deletes_the_records_of_removed_ads_only(
-    seeker, advertiser, tasks, publish_and_deliver
-):
+def test_pruning_deletes_the_records_of_removed_ads_only(seeker, owner, tasks, publish_and_deliver):
     removed_id, paused_id = publish_and_deliver(), publish_and_deliver()
-    advertiser.delete(f"/ads/{removed_id}")
-    advertiser.post(f"/ads/{paused_id}/pause")
+    owner.delete(f"/ads/{removed_id}")
+    owner.post(f"/ads/{paused_id}/pause")
 
     tasks.run("alerts.prune")
 

@@ -77,11 +77,11 @@ OBSOLETING_CHANGES = {
 
 @pytest.mark.parametrize("change_name", OBSOLETING_CHANGES)
 def test_pending_push_is_dropped_when_it_no_longer_applies(
-    seeker, advertiser, publish_and_deliver, sweep_after, list_pushed_ad_ids, change_name
+    seeker, owner, publish_and_deliver, sweep_after, list_pushed_ad_ids, change_name
 ):
     sent_id, pending_id = publish_and_deliver(), publish_and_deliver()
 
-    OBSOLETING_CHANGES[change_name](seeker, advertiser, pending_id)
+    OBSOLETING_CHANGES[change_name](seeker, owner, pending_id)
     sweep_after(30)
 
     assert (list_pushed_ad_ids(), count_rows(PendingPush)) == ([sent_id], 0)
@@ -93,7 +93,7 @@ def test_pending_push_is_dropped_when_it_no_longer_applies(
         (1, "إعلان آخر"),
         (2, "إعلانان آخران"),
         (3, "3 إعلانات أخرى"),
-        (11, "11 إعلانًا آخر"),
+        (11, "11 إعلاناً آخر"),
         (100, "100 إعلان آخر"),
         (103, "103 إعلانات أخرى"),
     ],

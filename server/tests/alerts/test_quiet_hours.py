@@ -1,19 +1,9 @@
-import time
 from datetime import datetime, timedelta
 
 import pytest
 
 from bashirni.alerts.backlog import get_oldest_pending_alert_age
 from bashirni.core.clock import KUWAIT_TIME_ZONE
-
-
-@pytest.fixture(params=["UTC", "Asia/Tokyo"])
-def server_time_zone(request):
-    with pytest.MonkeyPatch.context() as monkeypatch:
-        monkeypatch.setenv("TZ", request.param)
-        time.tzset()
-        yield
-    time.tzset()
 
 
 def set_quiet_hours(client, start, end):
@@ -27,7 +17,7 @@ def set_kuwait_time(clock, local_time):
     clock.move_to(moment.timestamp(), tick=False)
 
 
-@pytest.mark.usefixtures("server_time_zone")
+@pytest.mark.usefixtures("process_time_zone")
 @pytest.mark.parametrize(
     ("quiet_hours", "local_time", "expected_push_count"),
     [

@@ -36,9 +36,9 @@ def wait_until_blocking_another_transaction(connection):
 
 
 def test_running_every_task_twice_gives_one_record_badge_and_push(
-    seeker, advertiser, tasks, sweep_after, list_pushed_ad_ids
+    seeker, owner, tasks, sweep_after, list_pushed_ad_ids
 ):
-    ad_id = int(publish_ad(advertiser)["id"])
+    ad_id = int(publish_ad(owner)["id"])
 
     for task in [("alerts.match_ad", ad_id), ("alerts.send_pushes",)]:
         tasks.run(*task)
@@ -49,8 +49,8 @@ def test_running_every_task_twice_gives_one_record_badge_and_push(
     assert list_pushed_ad_ids() == [ad_id]
 
 
-def test_concurrent_workers_give_one_push(seeker, advertiser, tasks, list_pushed_ad_ids):
-    ad_id = int(publish_ad(advertiser)["id"])
+def test_concurrent_workers_give_one_push(seeker, owner, tasks, list_pushed_ad_ids):
+    ad_id = int(publish_ad(owner)["id"])
 
     run_concurrently([partial(tasks.run, "alerts.match_ad", ad_id)] * 4)
     run_concurrently([partial(tasks.run, "alerts.send_pushes")] * 4)
@@ -58,10 +58,8 @@ def test_concurrent_workers_give_one_push(seeker, advertiser, tasks, list_pushed
     assert (count_rows(Alert), list_pushed_ad_ids()) == (1, [ad_id])
 
 
-def test_sweep_recovers_a_lost_match_task(
-    seeker, advertiser, tasks, sweep_after, list_pushed_ad_ids
-):
-    ad_id = int(publish_ad(advertiser)["id"])
+def test_sweep_recovers_a_lost_match_task(seeker, owner, tasks, sweep_after, list_pushed_ad_ids):
+    ad_id = int(publish_ad(owner)["id"])
     tasks.discard_queued()
 
     sweep_after(2)
@@ -69,10 +67,8 @@ def test_sweep_recovers_a_lost_match_task(
     assert list_pushed_ad_ids() == [ad_id]
 
 
-def test_sweep_recovers_a_lost_send_task(
-    seeker, advertiser, tasks, sweep_after, list_pushed_ad_ids
-):
-    ad_id = int(publish_ad(advertiser)["id"])
+def test_sweep_recovers_a_lost_send_task(seeker, owner, tasks, sweep_after, list_pushed_ad_ids):
+    ad_id = int(publish_ad(owner)["id"])
     tasks.run("alerts.match_ad", ad_id)
     tasks.discard_queued()
 
@@ -82,9 +78,9 @@ def test_sweep_recovers_a_lost_send_task(
 
 
 def test_push_of_a_sender_that_stopped_after_claiming_is_sent_when_the_lease_ends(
-    seeker, advertiser, tasks, sweep_after, list_pushed_ad_ids
+    seeker, owner, tasks, sweep_after, list_pushed_ad_ids
 ):
-    ad_id = int(publish_ad(advertiser)["id"])
+    ad_id = int(publish_ad(owner)["id"])
     tasks.run("alerts.match_ad", ad_id)
     claim_users([seeker.user_id], get_current_time())
 
@@ -96,11 +92,11 @@ def test_push_of_a_sender_that_stopped_after_claiming_is_sent_when_the_lease_end
 
 @pytest.mark.parametrize("deleted_model", [SavedSearch, User])
 def test_deletion_during_matching_does_not_affect_other_users(
-    seeker, sign_in_device, advertiser, tasks, list_pushed_ad_ids, deleted_model
+    seeker, sign_in_device, owner, tasks, list_pushed_ad_ids, deleted_model
 ):
     other_seeker = sign_in_device("other")
     row_ids = {SavedSearch: int(save_search(other_seeker)), User: other_seeker.user_id}
-    ad_id = int(publish_ad(advertiser)["id"])
+    ad_id = int(publish_ad(owner)["id"])
 
     with ThreadPoolExecutor() as executor, db.engine.connect() as connection:
         connection.execute(delete(deleted_model).filter_by(id=row_ids[deleted_model]))
@@ -124,17 +120,17 @@ def test_full_batch_queues_the_next_one(sign_in_device, gateways, publish_and_de
     assert sorted(push.message.token for push in gateways.push.pushes) == tokens
 
 
-def test_backlog_age_is_that_of_the_oldest_waiting_job(seeker, advertiser, clock):
+def test_backlog_age_is_that_of_the_oldest_waiting_job(seeker, owner, clock):
     clock.move_to(time.time() // 1 + 1, tick=False)
-    publish_ad(advertiser)
+    publish_ad(owner)
 
     clock.shift(45)
 
     assert get_oldest_pending_alert_age() == timedelta(seconds=45)
 
 
-def test_job_of_a_paused_ad_is_not_backlog(advertiser, clock):
-    advertiser.post(f"/ads/{publish_ad(advertiser)['id']}/pause")
+def test_job_of_a_paused_ad_is_not_backlog(owner, clock):
+    owner.post(f"/ads/{publish_ad(owner)['id']}/pause")
 
     clock.shift(45)
 

@@ -8,7 +8,7 @@ from dev.settings import DevelopmentSettings
 from tests.accounts.sign_in_steps import get_sent_code, request_code
 from tests.ads.builders import CAR_BODY
 from tests.media.builders import encode_photo
-from tests.support.scenario import SEARCH_BODY
+from tests.searches.builders import SALMIYA_SEARCH_BODY
 
 # Request options for the routes that need a body or a query. `client` is the requester, and
 # `owner` is the participant whose resources the request names.
@@ -32,9 +32,9 @@ OPTION_BUILDERS = {
         "json": {"adId": ad_id, "kind": "photo", "sizeBytes": 1000}
     },
     "POST /reports": lambda client, owner, ad_id: {"json": {"adId": ad_id, "reason": "fraud"}},
-    "POST /searches": lambda client, owner, ad_id: {"json": SEARCH_BODY | {"rooms": 5}},
+    "POST /searches": lambda client, owner, ad_id: {"json": SALMIYA_SEARCH_BODY | {"rooms": 5}},
     "POST /searches/parse": lambda client, owner, ad_id: {"json": {"text": "شقة في السالمية"}},
-    "POST /searches/preview": lambda client, owner, ad_id: {"json": SEARCH_BODY},
+    "POST /searches/preview": lambda client, owner, ad_id: {"json": SALMIYA_SEARCH_BODY},
     "PUT /ads/<id:ad_id>/media-order": lambda client, owner, ad_id: {
         "json": {"mediaIds": list_media_ids(owner, ad_id)[::-1]}
     },
@@ -67,7 +67,7 @@ def list_media_ids(owner, ad_id):
     return [item["id"] for item in owner.client.get(f"/ads/{ad_id}").json["media"]]
 
 
-def fill_path(rule, get_value):
+def substitute_path_parameters(rule, get_value):
     return re.sub(r"<(?:\w+:)?(\w+)>", lambda match: str(get_value(match[1])), rule)
 
 
@@ -85,6 +85,6 @@ def get_path_values(owner, ad_id):
 def call_route(route, client, owner, ad_id):
     """Call `route` as `client`, naming `ad_id` and the other resources of `owner`."""
     method, rule = route.split()
-    path = fill_path(rule, get_path_values(owner, ad_id).__getitem__)
+    path = substitute_path_parameters(rule, get_path_values(owner, ad_id).__getitem__)
     options = OPTION_BUILDERS[route](client, owner, ad_id) if route in OPTION_BUILDERS else {}
     return client.open(path, method=method, buffered=True, **options)

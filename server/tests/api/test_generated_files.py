@@ -12,7 +12,7 @@ from bashirni.core.openapi import build_openapi_document
 from dev.database import create_database_if_missing, drop_database
 from dev.export_openapi import OPENAPI_PATH
 
-# `flask db check` misses changed CHECK constraints and index predicates, so this asks PostgreSQL.
+# `flask db check` misses changed CHECK constraints and index predicates, so this reads pg_catalog.
 SCHEMA_QUERY = """
 SELECT concat_ws(' ', table_name, column_name, udt_name, character_maximum_length, is_nullable,
                  column_default, identity_start, generation_expression)

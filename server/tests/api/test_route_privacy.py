@@ -4,8 +4,7 @@ import pytest
 
 from bashirni.core.access import AccessLevel, get_access_level
 from tests.ads.builders import create_car_ad
-from tests.api.route_calls import ALL_ROUTES, VIEWS_BY_ROUTE, call_route, fill_path
-from tests.support.scenario import create_participants
+from tests.api.route_calls import ALL_ROUTES, VIEWS_BY_ROUTE, call_route, substitute_path_parameters
 
 PUBLIC_ROUTES = {
     "GET /.well-known/apple-app-site-association",
@@ -37,7 +36,7 @@ GUEST_ROUTES = {
     "POST /searches/preview",
 }
 WHATSAPP_ROUTE = "POST /ads/<id:ad_id>/whatsapp"
-# These act on anybody's active ad, or on its advertiser.
+# These act on any user's active ad, or on its advertiser.
 MARKETPLACE_ROUTES = {
     WHATSAPP_ROUTE,
     "GET /a/<id:ad_id>",
@@ -60,14 +59,6 @@ RESOURCE_ROUTES = [
 OWN_DATA_PATHS = ("/me", "/me/ads", "/me/blocks", "/me/favourites", "/searches", "/alerts")
 
 
-@pytest.fixture
-def participants(sign_in, tasks, override_settings):
-    override_settings(apple_team_id="TEAM", android_certificate_fingerprints=["AB:CD"])
-    participants = create_participants(sign_in)
-    tasks.run_queued()
-    return participants
-
-
 def get_expected_access_level(route):
     if route in PUBLIC_ROUTES:
         return AccessLevel.PUBLIC
@@ -83,7 +74,7 @@ def test_route_declares_whether_it_needs_a_session(client, route):
     method, rule = route.split()
     expected_level = get_expected_access_level(route)
 
-    response = client.open(fill_path(rule, lambda name: 1), method=method)
+    response = client.open(substitute_path_parameters(rule, lambda name: 1), method=method)
 
     assert get_access_level(VIEWS_BY_ROUTE[route]) == expected_level
     assert (response.status_code == 401) == (expected_level == AccessLevel.SESSION_REQUIRED)

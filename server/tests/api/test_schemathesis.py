@@ -14,7 +14,6 @@ from schemathesis.specs.openapi.checks import (
 
 from dev.export_openapi import OPENAPI_PATH
 from tests.api.route_calls import get_path_values
-from tests.support.scenario import create_participants
 
 CHECKS = [
     not_a_server_error,
@@ -27,9 +26,8 @@ OPERATIONS = [result.ok() for result in SCHEMA.get_all_operations()]
 
 
 @pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
-def test_generated_requests_get_documented_responses(app, sign_in, tasks, operation):
-    requester, _ = create_participants(sign_in)
-    tasks.run_queued()
+def test_generated_requests_get_documented_responses(app, participants, operation):
+    requester, _ = participants
     existing_values = get_path_values(requester, requester.ad_id)
     cases = st.one_of(operation.as_strategy(generation_mode=mode) for mode in GenerationMode)
 

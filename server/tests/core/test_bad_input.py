@@ -2,10 +2,7 @@ import json
 
 import pytest
 
-
-def get_field_errors(response):
-    assert (response.status_code, response.json["code"]) == (422, "invalid_input")
-    return response.json["fieldErrors"]
+from tests.support.responses import get_field_errors, get_status_and_code
 
 
 @pytest.mark.parametrize("text", ["a\x00b", "a\ud800b"], ids=["nul", "lone surrogate"])
@@ -63,13 +60,13 @@ def test_other_type_is_not_converted_to_a_boolean(sign_in, value):
 def test_body_that_is_not_a_json_object_is_refused(sign_in, body):
     response = sign_in().patch("/me", data=body, content_type="application/json")
 
-    assert (response.status_code, response.json["code"]) == (422, "malformed_json")
+    assert get_status_and_code(response) == (422, "malformed_json")
 
 
 def test_oversized_body_gives_413(sign_in):
     response = sign_in().patch("/me", json={"displayName": "a" * 100_000})
 
-    assert (response.status_code, response.json["code"]) == (413, "payload_too_large")
+    assert get_status_and_code(response) == (413, "payload_too_large")
 
 
 def test_oversized_push_token_is_refused(sign_in):
@@ -89,11 +86,11 @@ def test_damaged_cursor_is_named(client, cursor):
 def test_impossible_id_gives_404(client, ad_id):
     response = client.get(f"/ads/{ad_id}")
 
-    assert (response.status_code, response.json["code"]) == (404, "not_found")
+    assert get_status_and_code(response) == (404, "not_found")
 
 
 def test_wrong_method_keeps_the_allow_header(client):
     response = client.post("/catalog")
 
-    assert (response.status_code, response.json["code"]) == (405, "method_not_allowed")
+    assert get_status_and_code(response) == (405, "method_not_allowed")
     assert "GET" in response.allow

@@ -7,20 +7,12 @@ from bashirni.core.settings import get_settings
 from bashirni.moderation.actions import Decision, dismiss_report
 from bashirni.moderation.reports import list_open_reports
 from tests.accounts.sign_in_steps import request_code, sign_in_with_code
-from tests.ads.builders import publish_ad
+from tests.ads.builders import list_ad_ids, publish_ad
 from tests.support.queries import count_rows
-from tests.support.scenario import create_participants
 
 # These hold keyed hashes only. All but `ban` are pruned within a day.
 TABLES_WITHOUT_USER = {"ban", "rate_limit_event", "sign_in_code"}
 USER_TABLE_NAMES = sorted(set(Base.metadata.tables) - TABLES_WITHOUT_USER)
-
-
-@pytest.fixture
-def participants(sign_in, tasks):
-    participants = create_participants(sign_in)
-    tasks.run_queued()
-    return participants
 
 
 def has_cascade_path_from_user(table):
@@ -37,10 +29,6 @@ def list_filled_user_tables():
 def list_ad_ids_with_files():
     directory = get_settings().media_directory
     return {path.relative_to(directory).parts[0] for path in directory.rglob("*")}
-
-
-def list_ad_ids(client):
-    return [ad["id"] for ad in client.get("/ads?category=property").json["items"]]
 
 
 def fill_remaining_tables(first, second, tasks):
@@ -75,7 +63,7 @@ def test_purge_keeps_the_other_users_ads_files_and_searches(participants, tasks)
     deleted.client.delete("/me")
     tasks.run_queued()
 
-    assert list_ad_ids(other.client) == [other.ad_id]
+    assert list_ad_ids(other.client) == [int(other.ad_id)]
     assert list_ad_ids_with_files() == {other.ad_id}
     assert other.client.get(f"/searches/{other.search_id}").status_code == 200
 
@@ -85,7 +73,7 @@ def test_acceptance_check_12_ads_vanish_before_the_purge(participants, client):
 
     assert deleted.client.delete("/me").status_code == 202
 
-    assert list_ad_ids(client) == [other.ad_id]
+    assert list_ad_ids(client) == [int(other.ad_id)]
     assert other.client.get("/alerts").json["items"] == []
 
 

@@ -4,12 +4,7 @@ from bashirni.accounts.models import Block
 from bashirni.ads.models import AdState
 from bashirni.core.database import db
 from tests.ads.builders import create_car_ad
-from tests.support.queries import record_statements
-
-
-@pytest.fixture
-def seeker(sign_in):
-    return sign_in()
+from tests.support.queries import count_statements
 
 
 def save_ad(client, **ad_values):
@@ -79,24 +74,27 @@ def test_hidden_ad_cannot_be_saved(seeker):
     assert seeker.put(f"/me/favourites/{draft.id}").status_code == 404
 
 
-def test_removal_is_repeatable_and_affects_only_the_requester(seeker, sign_in):
+def test_removal_is_idempotent(seeker):
+    path = f"/me/favourites/{save_ad(seeker).id}"
+
+    assert [seeker.delete(path).status_code for _ in range(2)] == [204, 204]
+
+
+def test_removal_affects_only_the_requester(seeker, sign_in):
     other_seeker, ad = sign_in(), save_ad(seeker)
     other_seeker.put(f"/me/favourites/{ad.id}")
 
-    statuses = [seeker.delete(f"/me/favourites/{ad.id}").status_code for _ in range(2)]
+    seeker.delete(f"/me/favourites/{ad.id}")
 
-    assert statuses == [204, 204]
     assert (list_favourite_ids(seeker), list_favourite_ids(other_seeker)) == ([], [ad.id])
 
 
 def test_query_count_does_not_grow_with_the_page(seeker):
     save_ad(seeker)
-    with record_statements() as one_ad_statements:
-        list_favourites(seeker)
+    initial_query_count = count_statements(lambda: list_favourites(seeker))
     for _ in range(5):
         save_ad(seeker)
 
-    with record_statements() as many_ad_statements:
-        list_favourites(seeker)
+    final_query_count = count_statements(lambda: list_favourites(seeker))
 
-    assert len(many_ad_statements) == len(one_ad_statements)
+    assert final_query_count == initial_query_count

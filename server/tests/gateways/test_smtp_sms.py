@@ -10,9 +10,9 @@ from pydantic import ValidationError
 
 from bashirni.gateways.sms import SmsDeliveryError
 from bashirni.gateways.smtp_sms import SmtpSettings, SmtpSmsGateway
+from tests.accounts.sign_in_steps import PHONE
 
 HOST = "127.0.0.1"
-PHONE = "+96555123456"
 CODE = "480913"
 
 
@@ -141,9 +141,9 @@ def test_error_does_not_quote_the_servers_reply(server):
         send_code(server.port)
 
 
-def test_silent_server_times_out():
-    with socket.create_server((HOST, 0)) as listener, pytest.raises(SmsDeliveryError):
-        send_code(listener.getsockname()[1], timeout_sec=0.1)
+def test_unresponsive_server_times_out(unresponsive_port):
+    with pytest.raises(SmsDeliveryError):
+        send_code(unresponsive_port, timeout_sec=0.1)
 
 
 def test_unknown_placeholder_is_refused_at_start_up():

@@ -6,14 +6,8 @@ import time_machine
 from bashirni.ads.models import AdState
 from bashirni.core.clock import get_current_time
 from tests.ads.builders import create_car_ad, create_property_ad
-from tests.support.queries import record_statements
-
-ARABIC_INDIC_DIGITS = str.maketrans("0123456789", "٠١٢٣٤٥٦٧٨٩")
-
-
-@pytest.fixture
-def owner(sign_in):
-    return sign_in()
+from tests.support.queries import count_statements
+from tests.support.text import ARABIC_INDIC_DIGITS
 
 
 def list_my_ads(owner, **query):
@@ -92,12 +86,10 @@ def test_confirmation_lasts_30_days(owner):
 
 def test_query_count_does_not_grow_with_the_page(owner):
     create_car_ad(owner.user)
-    with record_statements() as one_ad_statements:
-        list_my_ads(owner)
+    initial_query_count = count_statements(lambda: list_my_ads(owner))
     for _ in range(5):
         create_car_ad(owner.user)
 
-    with record_statements() as many_ad_statements:
-        list_my_ads(owner)
+    final_query_count = count_statements(lambda: list_my_ads(owner))
 
-    assert len(many_ad_statements) == len(one_ad_statements)
+    assert final_query_count == initial_query_count

@@ -3,6 +3,7 @@ import pytest
 from bashirni.ads.models import AdState, PropertyType
 from tests.accounts.builders import create_user
 from tests.ads.builders import create_car_ad, create_property_ad
+from tests.support.responses import get_field_errors
 
 PROPERTY_QUERY = {
     "category": "property",
@@ -88,4 +89,4 @@ def test_named_advertiser_is_excluded(client):
 def test_missing_compared_field_gets_a_422_that_names_it(client):
     response = client.get("/price-guidance?category=car&year=2020")
 
-    assert response.json["fieldErrors"] == {"modelId": ["required"]}
+    assert get_field_errors(response) == {"modelId": ["required"]}

@@ -6,19 +6,13 @@ import time_machine
 from bashirni.ads.models import AdState
 from bashirni.core.clock import get_current_time, get_kuwait_date
 from tests.ads.builders import create_property_ad
-
-SEARCH_BODY = {"category": "property", "propertyType": "apartment", "areaIds": ["salmiya"]}
-
-
-@pytest.fixture
-def owner(sign_in):
-    return sign_in()
+from tests.searches.builders import SALMIYA_SEARCH_BODY
 
 
 @pytest.fixture
 def save_search(sign_in):
     def save_search_as_new_user(**criteria):
-        assert sign_in().post("/searches", json=SEARCH_BODY | criteria).status_code == 201
+        assert sign_in().post("/searches", json=SALMIYA_SEARCH_BODY | criteria).status_code == 201
 
     return save_search_as_new_user
 

@@ -16,20 +16,16 @@ from tests.searches.builders import (
     list_match_ids,
     save_search,
 )
-from tests.support.queries import record_statements
+from tests.support.queries import count_statements
+from tests.support.responses import get_field_errors
 
-SALMIYA_SEARCH_BODY = PROPERTY_SEARCH_BODY | {"areaIds": ["salmiya"], "governorateIds": []}
+TWO_ROOM_SEARCH_BODY = PROPERTY_SEARCH_BODY | {"areaIds": ["salmiya"], "governorateIds": []}
 CAMRY_SEARCH_BODY = CAR_SEARCH_BODY | {
     "modelId": "toyota-camry",
     "yearMin": 2019,
     "yearMax": 2021,
     "maxMileageKm": 100_000,
 }
-
-
-@pytest.fixture
-def seeker(sign_in):
-    return sign_in()
 
 
 def create_property_ads(count, **overrides):
@@ -69,7 +65,7 @@ def test_property_near_match_misses_one_criterion_within_tolerance(
 ):
     create_property_ad(**ad_fields)
 
-    assert list_misses(seeker, SALMIYA_SEARCH_BODY) == expected_misses
+    assert list_misses(seeker, TWO_ROOM_SEARCH_BODY) == expected_misses
 
 
 @pytest.mark.parametrize(
@@ -123,7 +119,7 @@ def test_each_section_has_its_own_cursor(seeker):
 def test_damaged_cursor_is_refused_by_name(seeker, field_name):
     response = seeker.get(f"/searches/{save_search(seeker)}/results?{field_name}=damaged")
 
-    assert response.json["fieldErrors"] == {field_name: ["invalid_cursor"]}
+    assert get_field_errors(response) == {field_name: ["invalid_cursor"]}
 
 
 def test_query_count_does_not_depend_on_the_result_count(seeker):
@@ -133,9 +129,7 @@ def test_query_count_does_not_depend_on_the_result_count(seeker):
         for _ in range(ad_count):
             create_property_ad()
             create_property_ad(price=430)
-        with record_statements() as statements:
-            get_results(seeker, search_id)
-        statement_counts.append(len(statements))
+        statement_counts.append(count_statements(lambda: get_results(seeker, search_id)))
 
     assert statement_counts[0] == statement_counts[1]
 

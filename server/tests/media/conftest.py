@@ -6,11 +6,6 @@ from tests.ads.builders import create_property_ad
 
 
 @pytest.fixture
-def owner(sign_in):
-    return sign_in()
-
-
-@pytest.fixture
 def draft_id(owner):
     return create_property_ad(owner.user, state=AdState.DRAFT, photo_count=0).id
 

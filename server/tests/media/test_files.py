@@ -1,6 +1,7 @@
 import pytest
 
-from tests.media.builders import encode_photo, encode_video, send_file, upload_media
+from tests.media.builders import encode_photo, encode_video
+from tests.media.upload_steps import send_file, upload_media
 
 
 @pytest.fixture

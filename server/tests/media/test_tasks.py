@@ -7,7 +7,8 @@ from bashirni.ads.media_models import Media
 from bashirni.ads.models import Ad, AdState
 from bashirni.core.clock import get_current_time
 from bashirni.core.database import db
-from tests.media.builders import encode_photo, encode_video, send_file, upload_media
+from tests.media.builders import encode_photo, encode_video
+from tests.media.upload_steps import send_file, upload_media
 
 
 @pytest.fixture

@@ -9,19 +9,10 @@ import time_machine
 from bashirni.core.clock import get_current_time
 from bashirni.core.limits import MAX_PHOTO_SIZE_BYTES, MAX_VIDEO_SIZE_BYTES
 from tests.ads.builders import create_property_ad
-from tests.media.builders import (
-    build_exif,
-    encode_photo,
-    encode_video,
-    send_file,
-    start_upload,
-    upload_media,
-)
+from tests.media.builders import build_exif, encode_photo, encode_video
+from tests.media.upload_steps import send_file, start_upload, upload_media
 from tests.support.concurrency import run_concurrently
-
-
-def get_refusal(response):
-    return response.status_code, response.json["code"]
+from tests.support.responses import get_status_and_code, sort_status_codes
 
 
 def put_chunked_body(client, url, content):
@@ -34,10 +25,15 @@ def put_chunked_body(client, url, content):
     )
 
 
-def test_completed_photo_is_ready_and_its_original_is_deleted(owner, draft_id, list_stored_files):
+def test_completed_photo_is_ready(owner, draft_id):
     media = upload_media(owner, draft_id, encode_photo()).json
 
     assert (media["status"], media["width"], media["height"]) == ("ready", 320, 240)
+
+
+def test_completion_deletes_the_original(owner, draft_id, list_stored_files):
+    upload_media(owner, draft_id, encode_photo())
+
     assert list_stored_files() == [".jpg", ".webp"]
 
 
@@ -60,7 +56,7 @@ def test_video_of_90_seconds_is_ready_at_once(owner, draft_id):
 def test_video_of_130_seconds_is_refused(owner, draft_id, list_stored_files):
     response = upload_media(owner, draft_id, encode_video(frame_count=130, frame_rate=1), "video")
 
-    assert get_refusal(response) == (422, "video_too_long")
+    assert get_status_and_code(response) == (422, "video_too_long")
     assert list_stored_files() == []
 
 
@@ -91,7 +87,7 @@ def test_completion_without_a_file_leaves_the_upload_open(owner, draft_id):
 
     response = owner.post(f"/media/{upload['id']}/complete")
 
-    assert get_refusal(response) == (422, "upload_missing")
+    assert get_status_and_code(response) == (422, "upload_missing")
     assert owner.put(upload["uploadUrl"], data=b"file").status_code == 204
 
 
@@ -99,7 +95,10 @@ def test_completion_without_a_file_leaves_the_upload_open(owner, draft_id):
     ("kind", "limit"), [("photo", MAX_PHOTO_SIZE_BYTES), ("video", MAX_VIDEO_SIZE_BYTES)]
 )
 def test_declared_size_is_limited(owner, draft_id, kind, limit):
-    assert get_refusal(start_upload(owner, draft_id, kind, limit + 1)) == (413, "media_too_large")
+    assert get_status_and_code(start_upload(owner, draft_id, kind, limit + 1)) == (
+        413,
+        "media_too_large",
+    )
     assert start_upload(owner, draft_id, kind, limit).status_code == 201
 
 
@@ -145,7 +144,7 @@ def test_item_deleted_during_its_upload_leaves_no_file(owner, draft_id, list_sto
 def test_altered_upload_url_is_refused(owner, draft_id):
     url = start_upload(owner, draft_id).json["uploadUrl"]
 
-    assert get_refusal(owner.put(f"{url}x", data=b"file")) == (404, "upload_url_invalid")
+    assert get_status_and_code(owner.put(f"{url}x", data=b"file")) == (404, "upload_url_invalid")
 
 
 def test_expired_upload_loses_its_url_and_its_slot(owner, draft_id):
@@ -154,7 +153,10 @@ def test_expired_upload_loses_its_url_and_its_slot(owner, draft_id):
     with time_machine.travel(get_current_time() + timedelta(minutes=61)):
         assert owner.put(upload["uploadUrl"], data=b"file").status_code == 404
         assert start_upload(owner, draft_id, "video").status_code == 201
-        assert get_refusal(owner.post(f"/media/{upload['id']}/complete")) == (409, "upload_closed")
+        assert get_status_and_code(owner.post(f"/media/{upload['id']}/complete")) == (
+            409,
+            "upload_closed",
+        )
 
 
 def test_ready_item_cannot_be_overwritten(owner, draft_id):
@@ -163,7 +165,10 @@ def test_ready_item_cannot_be_overwritten(owner, draft_id):
     owner.put(upload["uploadUrl"], data=content)
     owner.post(f"/media/{upload['id']}/complete")
 
-    assert get_refusal(owner.put(upload["uploadUrl"], data=b"other")) == (409, "upload_closed")
+    assert get_status_and_code(owner.put(upload["uploadUrl"], data=b"other")) == (
+        409,
+        "upload_closed",
+    )
 
 
 @pytest.mark.parametrize(("kind", "limit"), [("photo", 10), ("video", 1)])
@@ -195,4 +200,4 @@ def test_concurrent_deletions_leave_a_published_ad_one_item(owner):
 
     responses = run_concurrently([partial(owner.delete, path) for path in paths])
 
-    assert sorted(response.status_code for response in responses) == [204, 409]
+    assert sort_status_codes(responses) == [204, 409]

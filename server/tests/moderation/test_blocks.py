@@ -1,15 +1,17 @@
 import pytest
 
 from bashirni.ads.models import AdState
+from tests.accounts.sign_in_steps import register_push_token
 from tests.ads.builders import create_property_ad, publish_ad
-from tests.support.scenario import SEARCH_BODY
+from tests.searches.builders import SALMIYA_SEARCH_BODY
+from tests.support.responses import get_status_and_code
 
 
 @pytest.fixture
 def seeker(sign_in):
     client = sign_in()
-    client.put("/me/push-token", json={"token": "seeker-token", "platform": "ios"})
-    client.search_id = client.post("/searches", json=SEARCH_BODY).json["id"]
+    register_push_token(client, "seeker-token")
+    client.search_id = client.post("/searches", json=SALMIYA_SEARCH_BODY).json["id"]
     return client
 
 
@@ -80,7 +82,7 @@ def test_deleted_account_leaves_the_list_at_once(seeker, advertiser):
 def test_blocking_oneself_is_refused(advertiser):
     response = advertiser.put(f"/me/blocks/{advertiser.user_id}")
 
-    assert (response.status_code, response.json["code"]) == (409, "cannot_block_self")
+    assert get_status_and_code(response) == (409, "cannot_block_self")
 
 
 def test_block_cannot_reveal_the_name_of_a_user_who_never_published(seeker):

@@ -8,6 +8,7 @@ from bashirni.moderation.reports import list_open_reports
 from tests.ads.builders import create_car_ad
 from tests.support.concurrency import run_concurrently
 from tests.support.queries import count_rows
+from tests.support.responses import get_field_errors
 
 
 def report_ad(client, ad, **fields):
@@ -68,7 +69,7 @@ def test_reporting_ones_own_ad_is_refused(sign_in):
 def test_report_needs_exactly_one_target(sign_in, target, expected_errors):
     response = sign_in().post("/reports", json={"reason": "other"} | target)
 
-    assert response.json["fieldErrors"] == expected_errors
+    assert get_field_errors(response) == expected_errors
 
 
 def test_user_sends_at_most_50_reports_a_day(sign_in):

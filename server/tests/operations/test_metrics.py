@@ -5,7 +5,8 @@ from prometheus_client import REGISTRY
 
 from bashirni.operations.commands import create_registry
 from tests.ads.builders import create_car_ad, publish_ad
-from tests.media.builders import encode_video, upload_media
+from tests.media.builders import encode_video
+from tests.media.upload_steps import upload_media
 from tests.searches.builders import save_search
 
 

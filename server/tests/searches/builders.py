@@ -10,6 +10,7 @@ PROPERTY_SEARCH_BODY = {
     "rooms": 2,
     "maxPrice": 400,
 }
+SALMIYA_SEARCH_BODY = {"category": "property", "propertyType": "apartment", "areaIds": ["salmiya"]}
 CAR_SEARCH_BODY = {"category": "car", "makeId": "toyota"}
 
 

@@ -1,11 +1,7 @@
 import pytest
 
 from tests.searches.builders import CAR_SEARCH_BODY, save_search
-
-
-@pytest.fixture
-def seeker(sign_in):
-    return sign_in()
+from tests.support.responses import get_field_errors, get_status_and_code
 
 
 @pytest.fixture
@@ -41,7 +37,7 @@ def test_patch_turns_alerts_off(seeker, search_url):
 def test_patch_that_clears_the_last_location_is_refused(seeker, search_url):
     response = seeker.patch(search_url, json={"governorateIds": None})
 
-    assert (response.status_code, response.json["fieldErrors"]) == (422, {"areaIds": ["required"]})
+    assert get_field_errors(response) == {"areaIds": ["required"]}
 
 
 def test_patch_into_a_copy_of_another_search_is_refused(seeker, search_url):
@@ -49,7 +45,7 @@ def test_patch_into_a_copy_of_another_search_is_refused(seeker, search_url):
 
     response = seeker.patch(search_url, json={"maxPrice": 450})
 
-    assert (response.status_code, response.json["code"]) == (409, "duplicate_search")
+    assert get_status_and_code(response) == (409, "duplicate_search")
 
 
 def test_deleted_search_is_not_found(seeker, search_url):

@@ -8,13 +8,9 @@ from bashirni.searches.models import SavedSearch
 from tests.searches.builders import CAR_SEARCH_BODY, PROPERTY_SEARCH_BODY, save_search
 from tests.support.concurrency import run_concurrently
 from tests.support.queries import count_rows
+from tests.support.responses import get_field_errors, get_status_and_code, sort_status_codes
 
 FIVE_AREA_IDS = ["salmiya", "jabriya", "hawalli", "sharq", "qibla"]
-
-
-@pytest.fixture
-def seeker(sign_in):
-    return sign_in()
 
 
 def post_search(client, body=PROPERTY_SEARCH_BODY, **overrides):
@@ -89,7 +85,7 @@ def test_zero_rooms_differs_from_unset_rooms(seeker):
 def test_invalid_criteria_are_refused_with_the_field_and_cause(seeker, body, field_name, code):
     response = post_search(seeker, body)
 
-    assert (response.status_code, response.json["fieldErrors"]) == (422, {field_name: [code]})
+    assert get_field_errors(response) == {field_name: [code]}
 
 
 def test_search_over_the_limit_is_refused(seeker):
@@ -98,7 +94,7 @@ def test_search_over_the_limit_is_refused(seeker):
 
     response = post_search(seeker)
 
-    assert (response.status_code, response.json["code"]) == (409, "search_limit_reached")
+    assert get_status_and_code(response) == (409, "search_limit_reached")
 
 
 def test_identical_search_is_returned_at_the_limit(seeker):
@@ -116,11 +112,11 @@ def test_concurrent_requests_cannot_exceed_the_limit(seeker):
         [partial(post_search, seeker, maxPrice=500 + index) for index in range(8)]
     )
 
-    assert sorted(response.status_code for response in responses) == [201] * 2 + [409] * 6
+    assert sort_status_codes(responses) == [201] * 2 + [409] * 6
     assert count_rows(SavedSearch) == MAX_SEARCHES_PER_USER
 
 
 def test_concurrent_identical_requests_save_one_search(seeker):
     responses = run_concurrently([partial(post_search, seeker)] * 5)
 
-    assert sorted(response.status_code for response in responses) == [200] * 4 + [201]
+    assert sort_status_codes(responses) == [200] * 4 + [201]

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.responses import get_field_errors
+
 UNSET_CRITERIA = {
     "category": None,
     "propertyType": None,
@@ -76,4 +78,4 @@ def test_sentence_without_criteria_sets_nothing(client):
 def test_text_above_200_characters_is_refused(client):
     response = client.post("/searches/parse", json={"text": "ش" * 201})
 
-    assert (response.status_code, response.json["fieldErrors"]) == (422, {"text": ["too_long"]})
+    assert get_field_errors(response) == {"text": ["too_long"]}

@@ -1,5 +1,3 @@
-from contextlib import contextmanager
-
 from sqlalchemy import event, func, select
 
 from bashirni.core.database import db
@@ -9,9 +7,8 @@ def count_rows(model):
     return db.session.scalar(select(func.count()).select_from(model))
 
 
-@contextmanager
-def record_statements():
-    """Yield a list that collects the SQL statements executed inside the block."""
+def count_statements(function):
+    """Call `function` and return the number of SQL statements that it executes."""
     statements = []
 
     def record_statement(connection, cursor, statement, *args):
@@ -19,6 +16,7 @@ def record_statements():
 
     event.listen(db.engine, "before_cursor_execute", record_statement)
     try:
-        yield statements
+        function()
     finally:
         event.remove(db.engine, "before_cursor_execute", record_statement)
+    return len(statements)

@@ -3,11 +3,12 @@
 from dataclasses import dataclass
 
 from bashirni.ads.models import AdState
+from tests.accounts.sign_in_steps import register_push_token
 from tests.ads.builders import PROPERTY_BODY, create_media, create_property_ad
-from tests.media.builders import encode_photo, start_upload, upload_media
+from tests.media.builders import encode_photo
+from tests.media.upload_steps import start_upload, upload_media
+from tests.searches.builders import SALMIYA_SEARCH_BODY
 from tests.support.client import ApiClient
-
-SEARCH_BODY = {"category": "property", "propertyType": "apartment", "areaIds": ["salmiya"]}
 
 
 @dataclass
@@ -25,15 +26,17 @@ class Participant:
 def create_participants(sign_in):
     """Their ads match each other's search. The match jobs are left queued."""
     clients = [sign_in(), sign_in()]
-    search_ids = [client.post("/searches", json=SEARCH_BODY).json["id"] for client in clients]
+    search_ids = [
+        client.post("/searches", json=SALMIYA_SEARCH_BODY).json["id"] for client in clients
+    ]
     participants = list(map(create_participant, clients, search_ids))
     for participant, other in (participants, reversed(participants)):
-        use_ad(participant.client, other.ad_id)
+        interact_with_ad(participant.client, other.ad_id)
     return participants
 
 
 def create_participant(client, search_id):
-    client.put("/me/push-token", json={"token": f"token-{client.user_id}", "platform": "ios"})
+    register_push_token(client, f"token-{client.user_id}")
     ad_id = client.post("/ads", json=PROPERTY_BODY).json["id"]
     media = upload_media(client, ad_id, encode_photo()).json
     create_media(ad_id)
@@ -43,7 +46,7 @@ def create_participant(client, search_id):
     return Participant(client, client.user.phone, search_id, ad_id, draft_id, media, upload)
 
 
-def use_ad(client, ad_id):
+def interact_with_ad(client, ad_id):
     responses = [
         client.post(f"/ads/{ad_id}/view"),
         client.post(f"/ads/{ad_id}/whatsapp"),

@@ -6,7 +6,7 @@ from tests.support.client import run_isolated
 
 
 class TaskRunner:
-    """Takes the place of a Celery worker: tasks stay queued until a test runs them."""
+    """Replaces the Celery worker: tasks remain queued until a test runs them."""
 
     def __init__(self, celery):
         self.celery = celery
@@ -29,7 +29,7 @@ class TaskRunner:
         ]
 
     def discard_queued(self):
-        """Lose every queued task, as a broker restart does."""
+        """Discard every queued task, as a broker restart does."""
         self.receive_messages().clear()
 
     def receive_messages(self):

@@ -1,7 +1,7 @@
 {% extends "pages/base.html" %}
 {% from "pages/field.html" import render_field with context %}
 {% block title %}تأكيد حذف الحساب{% endblock %}
-{% block introduction %}أرسلنا رمزًا إلى <bdi dir="ltr">{{ request.form.phone }}</bdi>.{% endblock %}
+{% block introduction %}أرسلنا رمزاً إلى <bdi dir="ltr">{{ request.form.phone }}</bdi>.{% endblock %}
 {% block content %}
 <section>
   <h2>لا يمكن التراجع بعد هذه الخطوة</h2>
@@ -11,9 +11,9 @@
       {"inputmode": "numeric", "autocomplete": "one-time-code", "dir": "ltr"}) }}
     {{ render_field("confirmation", "اكتب «" ~ confirmation_word ~ "» للتأكيد", confirmation_error,
       {"autocomplete": "off"}) }}
-    <button class="destructive">احذف حسابي نهائيًا</button>
+    <button class="destructive">احذف حسابي نهائياً</button>
     <button class="secondary" formaction="{{ url_for('pages.request_deletion_code') }}" formnovalidate>
-      أرسل رمزًا جديدًا
+      أرسل رمزاً جديداً
     </button>
   </form>
 </section>

@@ -8,7 +8,7 @@
 {% block content %}
 <section class="card empty">
   <h1>هذا الإعلان لم يعد متاحاً</h1>
-  <p class="muted">احفظ بحثك في التطبيق، ونبشّرك أول ما ينزل إعلان يناسبك.</p>
+  <p class="muted">احفظ طلبك في التطبيق، ونبشّرك أول ما ينزل إعلان يناسبك.</p>
 </section>
 {% endblock %}
 
