@@ -38,6 +38,7 @@ function emitResponse(response: Notifications.NotificationResponse) {
 beforeEach(() => {
   jest.clearAllMocks();
   notifications.getLastNotificationResponse.mockReturnValue(null);
+  notifications.getPermissionsAsync.mockResolvedValue(buildPermission('undetermined', false, true));
   notifications.requestPermissionsAsync.mockResolvedValue(buildPermission('granted', true, true));
 });
 
@@ -61,6 +62,13 @@ test('register returns null when the permission is refused', async () => {
   notifications.requestPermissionsAsync.mockResolvedValue(buildPermission('denied', false, false));
 
   expect(await nativePushGateway.register()).toBeNull();
+});
+
+test('register does not request a permission that is already granted', async () => {
+  notifications.getPermissionsAsync.mockResolvedValue(buildPermission('granted', true, true));
+
+  expect(await nativePushGateway.register()).toBe('device-token');
+  expect(notifications.requestPermissionsAsync).not.toHaveBeenCalled();
 });
 
 test('register creates the Android channel that the server names', async () => {

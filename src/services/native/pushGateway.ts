@@ -25,6 +25,18 @@ function toPushPermission(response: Notifications.NotificationPermissionsStatus)
   return response.canAskAgain && !response.granted ? 'requestable' : 'denied';
 }
 
+async function getPermission(): Promise<PushPermission> {
+  return toPushPermission(await Notifications.getPermissionsAsync());
+}
+
+async function requestPermission(): Promise<PushPermission> {
+  // Android pauses the activity for a request even when the permission is already granted.
+  // `register` runs on every return to the foreground, so that pause would call it in a loop.
+  const permission = await getPermission();
+  if (permission !== 'requestable') return permission;
+  return toPushPermission(await Notifications.requestPermissionsAsync());
+}
+
 function getAdId(response: Notifications.NotificationResponse): string | null {
   const adId = response.notification.request.content.data?.adId;
   return typeof adId === 'string' && AD_ID_PATTERN.test(adId) ? adId : null;
@@ -33,7 +45,7 @@ function getAdId(response: Notifications.NotificationResponse): string | null {
 export const nativePushGateway: PushGateway = {
   platform: Platform.OS === 'ios' ? 'ios' : 'android',
 
-  getPermission: async () => toPushPermission(await Notifications.getPermissionsAsync()),
+  getPermission,
 
   async register() {
     // Android 13 shows its prompt only to an app that has a channel.
@@ -43,7 +55,7 @@ export const nativePushGateway: PushGateway = {
         importance: Notifications.AndroidImportance.HIGH,
       });
     }
-    if (toPushPermission(await Notifications.requestPermissionsAsync()) !== 'granted') return null;
+    if ((await requestPermission()) !== 'granted') return null;
     return (await Notifications.getDevicePushTokenAsync()).data;
   },
 
