@@ -1,7 +1,9 @@
 import * as SecureStore from 'expo-secure-store';
 
 import { nativeSessionTokenStore } from './sessionTokenStore';
+import { nativeStorage } from './storage';
 
+jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('expo-secure-store', () => {
   const values = new Map<string, string>();
   return {
@@ -22,6 +24,14 @@ test('a deleted token is gone', async () => {
   nativeSessionTokenStore.saveToken('token-1');
 
   await nativeSessionTokenStore.deleteToken();
+
+  expect(nativeSessionTokenStore.getToken()).toBeNull();
+});
+
+test('a token that the keychain kept through a reinstall is ignored', () => {
+  nativeSessionTokenStore.saveToken('token-1');
+
+  nativeStorage.preferences.clear();
 
   expect(nativeSessionTokenStore.getToken()).toBeNull();
 });
