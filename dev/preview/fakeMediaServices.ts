@@ -47,4 +47,7 @@ export const fakeMediaServices: MediaServices = {
       signal,
     });
   },
+
+  // A browser makes no copy of a chosen file.
+  deleteLocalFiles() {},
 };

@@ -27,4 +27,6 @@ export interface MediaServices {
   compressVideo(uri: string, options: TaskOptions): Promise<LocalFile>;
   /** Sends the file as the body of a PUT. Rejects unless the response is a success. */
   uploadFile(uri: string, uploadUrl: string, options: TaskOptions): Promise<void>;
+  /** Deletes the app's copies of picked files, and the files prepared from them. */
+  deleteLocalFiles(): void;
 }

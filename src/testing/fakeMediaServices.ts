@@ -21,5 +21,6 @@ export function createFakeMediaServices(): jest.Mocked<MediaServices> {
     downscalePhoto: jest.fn().mockResolvedValue(downscaledPhoto),
     compressVideo: jest.fn().mockResolvedValue(compressedVideo),
     uploadFile: jest.fn().mockResolvedValue(undefined),
+    deleteLocalFiles: jest.fn(),
   };
 }

@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { matchQuery, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { Image } from 'expo-image';
 import {
@@ -6,6 +6,7 @@ import {
   type PropsWithChildren,
   useCallback,
   useContext,
+  useEffect,
   useLayoutEffect,
   useMemo,
   useRef,
@@ -37,7 +38,7 @@ function getOrCreateDeviceId(preferences: KeyValueStore): string {
 }
 
 export function SessionProvider({ children }: PropsWithChildren) {
-  const { apiUrl, sessionTokenStore, storage } = useServices();
+  const { apiUrl, media, sessionTokenStore, storage } = useServices();
   const queryClient = useQueryClient();
   const [token, setToken] = useState(() => sessionTokenStore.getToken());
   // Requests that start before the next render already need the new token.
@@ -63,7 +64,6 @@ export function SessionProvider({ children }: PropsWithChildren) {
     queryClient.getMutationCache().clear();
     void queryClient.resetQueries({ predicate: (query) => !query.meta?.isEssential });
     storage.cache.clear();
-    storage.drafts.clear();
     void Image.clearDiskCache();
   }, [queryClient, sessionTokenStore, storage]);
 
@@ -78,6 +78,24 @@ export function SessionProvider({ children }: PropsWithChildren) {
       }),
     [apiUrl, endSession, storage],
   );
+
+  // Personal data can reach a guest's cache from a mutation that settles after sign-out, or from
+  // a phone backup, which restores the stored cache without the token.
+  useLayoutEffect(
+    () =>
+      queryClient.getQueryCache().subscribe(({ query }) => {
+        if (tokenRef.current !== null || query.state.data === undefined) return;
+        if (matchQuery({ queryKey: PERSONAL_KEY }, query)) query.reset();
+      }),
+    [queryClient],
+  );
+
+  // An effect, because an open editor keeps writing its draft until it unmounts.
+  useEffect(() => {
+    if (token !== null) return;
+    storage.drafts.clear();
+    media.deleteLocalFiles();
+  }, [media, storage, token]);
 
   const session = useMemo(
     () => ({ token, startSession, endSession }),

@@ -5,7 +5,8 @@ import { Video } from 'react-native-compressor';
 
 import { limits } from '@/api/limits';
 
-import type { LocalFile, MediaServices, MediaSource, PickedMedia } from '../MediaServices';
+import type { MediaServices, MediaSource, PickedMedia } from '../MediaServices';
+import { deleteMediaDirectory, moveToMediaDirectory } from './mediaDirectory';
 
 /** The largest size that the server keeps. */
 const MAX_PHOTO_EDGE = 1600;
@@ -32,13 +33,12 @@ function launchPicker(source: MediaSource, maxCount: number) {
   });
 }
 
-function toPickedMedia({ type, uri, duration }: ImagePicker.ImagePickerAsset): PickedMedia {
+async function storePickedAsset(asset: ImagePicker.ImagePickerAsset): Promise<PickedMedia> {
+  const { type, duration } = asset;
+  // For an asset of unknown type, Android returns the user's original instead of a copy.
+  const { uri } = type ? await moveToMediaDirectory(asset.uri) : asset;
   if (type !== 'video') return { kind: 'photo', uri, durationSec: null };
   return { kind: 'video', uri, durationSec: duration ? duration / 1000 : null };
-}
-
-function toLocalFile(uri: string): LocalFile {
-  return { uri, sizeBytes: new File(uri).size };
 }
 
 export const nativeMediaServices: MediaServices = {
@@ -51,7 +51,7 @@ export const nativeMediaServices: MediaServices = {
 
   async pickMedia(source, maxCount) {
     const { assets } = await launchPicker(source, maxCount);
-    return assets?.map(toPickedMedia) ?? [];
+    return Promise.all(assets?.map(storePickedAsset) ?? []);
   },
 
   async downscalePhoto(uri) {
@@ -64,7 +64,7 @@ export const nativeMediaServices: MediaServices = {
     const result = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
     // A decoded photo holds about 50 MB that the JavaScript garbage collector does not see.
     [original, resized, context].forEach((sharedObject) => sharedObject.release());
-    return toLocalFile(result.uri);
+    return moveToMediaDirectory(result.uri);
   },
 
   async compressVideo(uri, { onProgress, signal }) {
@@ -77,7 +77,7 @@ export const nativeMediaServices: MediaServices = {
         progressDivider: PROGRESS_STEP_PERCENT,
         getCancellationId: (id: string) => (cancellationId = id),
       };
-      return toLocalFile(await Video.compress(uri, options, onProgress));
+      return moveToMediaDirectory(await Video.compress(uri, options, onProgress));
     } finally {
       signal.removeEventListener('abort', cancelCompression);
     }
@@ -92,4 +92,6 @@ export const nativeMediaServices: MediaServices = {
     });
     if (status >= 300) throw new Error(`The upload was answered with status ${status}.`);
   },
+
+  deleteLocalFiles: deleteMediaDirectory,
 };
