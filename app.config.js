@@ -4,6 +4,7 @@ const BRAND_COLOR = '#0B7A66';
 const APPLICATION_ID = 'com.bashirni.app';
 
 const apiUrl = process.env.API_URL;
+const sentryDsn = process.env.SENTRY_DSN;
 // Share links are served by the API's host, and open the app when it is installed.
 const shareHost = apiUrl ? new URL(apiUrl).hostname : undefined;
 
@@ -19,7 +20,7 @@ module.exports = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    associatedDomains: shareHost ? [`applinks:${shareHost}`] : [],
+    associatedDomains: shareHost ? [`applinks:${shareHost}`] : undefined,
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleDevelopmentRegion: 'ar' },
   },
@@ -28,10 +29,14 @@ module.exports = {
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BRAND_COLOR },
     allowBackup: false,
-    // The template and expo-notifications declare these for features that the app does not use.
+    // The template and Expo's modules declare these for features that the app does not use.
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.RECEIVE_BOOT_COMPLETED',
+      // The system's camera app records the sound, under its own permission.
+      'android.permission.RECORD_AUDIO',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
     ],
     intentFilters: shareHost
       ? [
@@ -63,7 +68,8 @@ module.exports = {
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-video',
     'react-native-compressor',
-    '@sentry/react-native/expo',
+    // This plugin adds upload steps to the native builds, which fail without Sentry credentials.
+    ...(sentryDsn ? ['@sentry/react-native/expo'] : []),
   ],
-  extra: { apiUrl, sentryDsn: process.env.SENTRY_DSN },
+  extra: { apiUrl, sentryDsn },
 };
