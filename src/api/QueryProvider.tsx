@@ -16,6 +16,9 @@ const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 const STALE_TIME_MS = 60_000;
 const MAX_RETRY_COUNT = 2;
 
+// By default NetInfo sends a request to Google every minute on iOS. `isConnected` needs none.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
