@@ -41,7 +41,9 @@ export function ThemeProvider({ children }: PropsWithChildren) {
     preferences.setItem(APPEARANCE_KEY, appearance);
   }, [appearance, preferences]);
 
-  const isDark = useColorScheme().colorScheme === 'dark';
+  // A phone reports the scheme set above asynchronously, after the first frame is drawn.
+  const reportedScheme = useColorScheme().colorScheme;
+  const isDark = (appearance === 'system' ? reportedScheme : appearance) === 'dark';
   const colors = isDark ? palettes.dark : palettes.light;
   const theme = useMemo(
     () => ({ colors, isDark, appearance, setAppearance }),

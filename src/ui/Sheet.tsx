@@ -16,6 +16,7 @@ import { GUTTER } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useBottomInset } from './useBottomClearance';
+import { useScrollToEndOnKeyboard } from './useScrollToEndOnKeyboard';
 
 const TOP_MARGIN = 24;
 const TALL_SNAP_POINTS = ['100%'];
@@ -126,8 +127,9 @@ export function useSheetBottomPadding(): number {
 
 function FittedContent({ children, ...header }: PropsWithChildren<Omit<SheetProps, 'isOpen'>>) {
   const paddingBottom = useSheetBottomPadding();
+  const keyboardScrollProps = useScrollToEndOnKeyboard();
   return (
-    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+    <BottomSheetScrollView keyboardShouldPersistTaps="handled" {...keyboardScrollProps}>
       <View role="dialog" aria-modal aria-label={header.title} style={{ paddingBottom }}>
         <SheetHeader {...header} />
         <View className="gap-3 px-4">{children}</View>

@@ -31,3 +31,14 @@ test('a new pageIndex scrolls the pager', () => {
 
   expect(setPage).toHaveBeenCalledWith(0);
 });
+
+test('the page that a swipe selected is not sent back to the pager', () => {
+  render(createPager(1));
+  const pager = screen.UNSAFE_getByType(PagerView);
+  const setPage = jest.spyOn(pager.instance, 'setPage');
+
+  fireEvent(pager, 'pageSelected', { nativeEvent: { position: 0 } });
+  screen.rerender(createPager(0));
+
+  expect(setPage).not.toHaveBeenCalled();
+});
