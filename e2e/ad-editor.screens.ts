@@ -5,7 +5,9 @@ import {
   expectPublished,
   fillCarFields,
   getPublishButton,
+  fillPropertyFields,
   getUploadedTiles,
+  UPLOAD_URL_PATTERN,
 } from './support/adEditor';
 import { buildKia, CAR_PHOTO_PATHS, saveKiaSearch, test } from './support/advertiser';
 import { publishAd } from './support/api';
@@ -13,9 +15,7 @@ import { failRequests, openApp, setOffline, stallRequests } from './support/app'
 import { captureScreen } from './support/capture';
 import { generateVideo } from './support/videos';
 
-const UPLOAD_URL_PATTERN = '**/media/uploads/*';
-
-function scrollTo(page: Page, text: string) {
+function scrollToText(page: Page, text: string) {
   return page
     .getByText(text)
     .first()
@@ -58,6 +58,26 @@ test('uploads', async ({ page, advertiser }) => {
   await captureScreen(page, 'ad-editor-media-menu');
 });
 
+test('rooms and a failed upload', async ({ page, advertiser }) => {
+  await openApp(page, '/ads/new', advertiser);
+  await attachMedia(page, CAR_PHOTO_PATHS.slice(0, 1));
+  await expect(getUploadedTiles(page)).toHaveCount(1);
+  await page.route(UPLOAD_URL_PATTERN, (route) => route.abort());
+  await attachMedia(page, CAR_PHOTO_PATHS.slice(1, 3));
+  await fillPropertyFields(page, {
+    propertyType: 'دور',
+    rooms: '9',
+    areaName: 'صبحان',
+    price: '650',
+  });
+  await scrollToText(page, 'تفاصيل العقار');
+  await captureScreen(page, 'ad-editor-property');
+
+  await getPublishButton(page).click();
+  await expect(page.getByRole('dialog', { name: 'الرفع لم يكتمل' })).toBeVisible();
+  await captureScreen(page, 'ad-editor-failed-uploads');
+});
+
 test('from the price to the confirmation', async ({ page, advertiser, createTemporaryUser }) => {
   const dealer = await createTemporaryUser();
   for (let price = 4600; price <= 6000; price += 200) {
@@ -74,16 +94,16 @@ test('from the price to the confirmation', async ({ page, advertiser, createTemp
     price: '49',
   });
   await getPublishButton(page).click();
-  await expect(page.getByRole('button', { name: 'أعدّل السعر' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'عدّل السعر' })).toBeVisible();
   await captureScreen(page, 'ad-editor-price-confirmation');
 
-  await page.getByRole('button', { name: 'أعدّل السعر' }).click();
+  await page.getByRole('button', { name: 'عدّل السعر' }).click();
   await page.getByRole('textbox', { name: 'السعر' }).fill('4,900');
   await page.getByRole('textbox', { name: 'الوصف' }).fill('صيانة وكالة، بحالة ممتازة. '.repeat(20));
   await page.reload();
   await expect(page.getByRole('button', { name: 'ابدأ من جديد' })).toBeVisible();
   await captureScreen(page, 'ad-editor-restored');
-  await scrollTo(page, 'تفاصيل السيارة');
+  await scrollToText(page, 'تفاصيل السيارة');
   await captureScreen(page, 'ad-editor-longest-text');
 
   await getPublishButton(page).click();

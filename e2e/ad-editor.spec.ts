@@ -11,6 +11,7 @@ import {
   getUploadedTiles,
   openNewAd,
   type PropertyInput,
+  UPLOAD_URL_PATTERN,
 } from './support/adEditor';
 import { buildKia, fetchOwnAds, saveKiaSearch, test } from './support/advertiser';
 import { PHOTO_PATH, publishAd } from './support/api';
@@ -18,7 +19,6 @@ import { openApp, setOffline } from './support/app';
 import { generateVideo } from './support/videos';
 
 const FLOOR: PropertyInput = { propertyType: 'دور', rooms: '9', areaName: 'صبحان', price: '650' };
-const UPLOAD_URL_PATTERN = '**/media/uploads/*';
 
 function getDescriptionField(page: Page) {
   return page.getByRole('textbox', { name: 'الوصف' });
@@ -158,13 +158,34 @@ test('editing an active ad saves its price and cover and keeps it active', async
   await page.getByRole('button', { name: 'تعديل' }).click();
 
   await page.getByRole('button', { name: 'الصورة 2' }).click();
-  await page.getByRole('button', { name: 'تعيين كغلاف' }).click();
+  await page.getByRole('button', { name: 'اختيار للغلاف' }).click();
   await page.getByRole('textbox', { name: 'السعر' }).fill('4,900');
   await page.getByRole('button', { name: 'احفظ التعديلات' }).click();
 
   await expect(page.getByTestId('own-ad-card')).toContainText('4,900');
   expect(await fetchOwnAds(advertiser)).toMatchObject([
     { state: 'active', price: 4900, media: ad.media.map(({ id }) => ({ id })).reverse() },
+  ]);
+});
+
+test('a failed upload is left out of the ad only after confirmation', async ({
+  page,
+  advertiser,
+}) => {
+  await openApp(page, '/ads/new', advertiser);
+  await attachMedia(page, [PHOTO_PATH]);
+  await fillPropertyFields(page, FLOOR);
+  await expect(getUploadedTiles(page)).toHaveCount(1);
+  await page.route(UPLOAD_URL_PATTERN, (route) => route.abort());
+  await attachMedia(page, [PHOTO_PATH]);
+
+  await getPublishButton(page).click();
+  await page.getByRole('button', { name: 'تابع بما تم رفعه' }).click();
+
+  await expectPublished(page);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  expect(await fetchOwnAds(advertiser)).toMatchObject([
+    { state: 'active', media: [{ kind: 'photo' }] },
   ]);
 });
 
@@ -189,7 +210,7 @@ test('a price far below comparable ads needs confirmation', async ({
   await getPublishButton(page).click();
   await expect(page.getByRole('dialog', { name: 'السعر أقل بكثير من المعتاد' })).toBeVisible();
   expect(await fetchOwnAds(advertiser)).toMatchObject([{ state: 'draft' }]);
-  await page.getByRole('button', { name: 'أعدّل السعر' }).click();
+  await page.getByRole('button', { name: 'عدّل السعر' }).click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(page.getByRole('textbox', { name: 'السعر' })).toBeFocused();
   await getPublishButton(page).click();

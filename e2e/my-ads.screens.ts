@@ -85,7 +85,7 @@ for (const { name, path, requestPath, title } of [
 
 test('Ad Stats of a dealership', async ({ page }) => {
   await openDealershipAds(page);
-  await page.getByRole('radio', { name: 'المنشورة' }).click();
+  await page.getByRole('radio', { name: 'منشور' }).click();
   await page.getByRole('button', { name: 'الإحصاءات' }).last().click();
   await expect(page.getByText('مشاهدات آخر 7 أيام')).toBeVisible();
   await captureScreen(page, 'ad-stats');

@@ -3,7 +3,7 @@ import { expect, type Page, test } from '@playwright/test';
 import { publishPropertyAd } from './support/adEditor';
 import { generatePhone } from './support/api';
 import { openApp } from './support/app';
-import { waitForPushToken } from './support/searches';
+import { chooseSearchLocation, waitForPushToken } from './support/searches';
 import { signUp } from './support/signIn';
 
 // No other test publishes in this area, so the seeker's first push is for this test's ad.
@@ -13,10 +13,7 @@ async function saveSearchAsGuest(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'طلباتي' }).click();
   await page.getByRole('button', { name: 'أنشئ طلبك الأول' }).click();
   await page.getByRole('radio', { name: 'دور', exact: true }).click();
-  await page.getByRole('button', { name: /^المناطق/ }).click();
-  await page.getByRole('textbox', { name: 'ابحث عن منطقة' }).fill(AREA_NAME);
-  await page.getByRole('checkbox', { name: AREA_NAME, exact: true }).click();
-  await page.getByRole('button', { name: 'تم (1 من 5)' }).click();
+  await chooseSearchLocation(page, AREA_NAME);
   await page.getByRole('textbox', { name: 'أعلى إيجار شهري' }).fill('600');
   await page.getByRole('button', { name: 'احفظ وبشّرني' }).click();
 }

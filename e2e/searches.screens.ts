@@ -94,6 +94,8 @@ test('Search Editor', async ({ page }) => {
   await page.getByRole('button', { name: 'عبّئ الطلب' }).click();
   await waitForText(page, /مطابق\S* الآن/);
   await captureScreen(page, 'search-editor-property');
+  await page.getByRole('radio', { name: '10' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'search-editor-rooms');
 
   await sentenceField.fill('لاندكروزر ٢٠١٨ وفوق بـ ١٥ ألف بفتحة سقف');
   await page.getByRole('button', { name: 'عبّئ الطلب' }).click();

@@ -101,6 +101,17 @@ test('deleting a search from its results returns to My Searches', async ({ page 
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
+test('a double tap on a card opens its results once', async ({ page }) => {
+  const user = await createUser();
+  await createSearch(user, HAWALLI_SEARCH);
+  await openApp(page, '/my-searches', user);
+
+  await getSearchCard(page).evaluate((card: HTMLElement) => [card.click(), card.click()]);
+  await page.getByRole('button', { name: 'رجوع' }).click();
+
+  await expect(page).toHaveURL('/my-searches');
+});
+
 test('leaving the editor with changes asks first', async ({ page }) => {
   await openApp(page, '/my-searches', await createUser());
   await page.getByRole('button', { name: 'طلب جديد' }).click();

@@ -2,6 +2,8 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import { PHOTO_PATH } from './api';
 
+export const UPLOAD_URL_PATTERN = '**/media/uploads/*';
+
 /** Values as the user sees and types them. */
 export interface PropertyInput {
   propertyType: 'شقة' | 'دور' | 'بيت';

@@ -6,6 +6,7 @@ import { test as baseTest } from '@playwright/test';
 import type { Schemas } from '@/api/types';
 
 import { CAR, createUser, type TestUser } from './api';
+import { createSearch } from './searches';
 
 const CAR_PHOTO_DIRECTORY = path.join(__dirname, '../../server/dev/demo/images/car');
 
@@ -38,13 +39,8 @@ export function buildKia(model: string, fields: Partial<Schemas['Ad']> = {}) {
   return { ...CAR, areaId: 'qurain', makeId: 'kia', modelId: `kia-${model}`, ...fields };
 }
 
-export async function saveKiaSearch({ api }: TestUser, model: string, maxPrice: number) {
-  await api.post('/searches', {
-    category: 'car',
-    makeId: 'kia',
-    modelId: `kia-${model}`,
-    maxPrice,
-  });
+export async function saveKiaSearch(user: TestUser, model: string, maxPrice: number) {
+  await createSearch(user, { category: 'car', makeId: 'kia', modelId: `kia-${model}`, maxPrice });
 }
 
 export async function fetchOwnAds({ api }: TestUser): Promise<Schemas['OwnAd'][]> {

@@ -20,6 +20,14 @@ export async function createSearch(
   return (await api.post('/searches', criteria)).data;
 }
 
+/** Opens the location picker of the Search Editor, and chooses one area or governorate. */
+export async function chooseSearchLocation(page: Page, query: string, name = query): Promise<void> {
+  await page.getByRole('button', { name: /^المناطق/ }).click();
+  await page.getByRole('textbox', { name: 'ابحث عن منطقة' }).fill(query);
+  await page.getByRole('checkbox', { name, exact: true }).click();
+  await page.getByRole('button', { name: 'تم (1 من 5)' }).click();
+}
+
 export function getSearchCard(page: Page): Locator {
   return page.getByTestId('search-card');
 }

@@ -24,9 +24,8 @@ export const adEditorStrings = {
   invalidField: (label: string, message: string) => `${label}: ${message}`,
   waitingForUpload: 'ننتظر اكتمال الرفع',
   publishOffline: 'لا يمكن النشر بدون اتصال. ما كتبته محفوظ.',
-  uploadFailedBeforeSave: 'لم يكتمل رفع أحد الملفات. أعد رفعه أو تابع بدونه.',
   changesSaved: 'حفظنا التعديلات',
-  draftSaved: 'حفظنا المسودة في إعلاناتي',
+  draftSaved: { server: 'حفظنا المسودة في إعلاناتي', phone: 'حفظنا ما كتبته، وتقدر تكمله لاحقاً' },
 
   restoredMessage: 'رجّعنا لك ما كتبته آخر مرة.',
   startOver: 'ابدأ من جديد',
@@ -39,7 +38,7 @@ export const adEditorStrings = {
   implausiblePrice: (price: number, medianPrice: number) =>
     `كتبت ${formatPrice(price)}، والإعلانات المشابهة حول ${formatPrice(medianPrice)}. تأكد من السعر قبل أن يصل إلى الباحثين.`,
   confirmPrice: 'السعر صحيح، تابع',
-  correctPrice: 'أعدّل السعر',
+  correctPrice: 'عدّل السعر',
 
   publishedTitle: 'إعلانك الآن في السوق',
   publishedMessage: 'كل من يبحث عن مثله يصله الخبر، ورقمك لا يظهر في الإعلان.',
@@ -49,6 +48,14 @@ export const adEditorStrings = {
   noSearchesReached: 'لا طلبات مطابقة حتى الآن',
   noSearchesReachedDetail: 'سيظهر لكل من يتصفح أو يبحث عن مثله',
   viewAd: 'شاهد الإعلان',
+};
+
+export const failedUploadsStrings = {
+  title: 'الرفع لم يكتمل',
+  message: (itemNames: string[]) =>
+    `ما قدرنا نرفع ${itemNames.join(' و')}. ما لم يُرفع لن يظهر في إعلانك.`,
+  review: 'ارجع للإعلان',
+  skip: 'تابع بما تم رفعه',
 };
 
 export const mediaStrings = {
@@ -63,9 +70,9 @@ export const mediaStrings = {
   statuses: { preparing: 'نجهّز', uploading: 'نرفع', ready: 'تم الرفع', failed: 'لم يُرفع' },
   percentage: (fraction: number) => isolateLeftToRight(`${Math.round(fraction * 100)}%`),
   cover: 'الغلاف',
-  makeCover: 'تعيين كغلاف',
-  moveEarlier: 'تقديم',
-  moveLater: 'تأخير',
+  makeCover: 'اختيار للغلاف',
+  moveEarlier: 'تقديم في الترتيب',
+  moveLater: 'تأخير في الترتيب',
   retryUpload: 'أعد الرفع',
   remove: 'إزالة',
 
@@ -75,7 +82,7 @@ export const mediaStrings = {
   pickFailed: 'تعذّر فتح الملف. جرّب ملفاً آخر.',
   unreadableFile: 'تعذّرت قراءة الملف. أزله واختره من جديد.',
   uploadInterrupted: 'انقطع الرفع. تأكد من الإنترنت وأعد المحاولة.',
-  tooManyPhotos: (maxCount: number) => `الإعلان يتسع لـ ${maxCount} صور، فلم نضف ما زاد عليها.`,
+  tooManyPhotos: (maxCount: number) => `الإعلان يتسع لـ ${maxCount} صور، وما أضفنا الزائد.`,
   tooManyVideos: 'الإعلان يتسع لفيديو واحد. أزل الحالي لتضيف غيره.',
   videoTooLong: (durationSec: number) =>
     `مدة الفيديو ${formatDuration(durationSec)}، والحد دقيقتان. قصّه أو اختر فيديو أقصر.`,

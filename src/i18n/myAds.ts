@@ -16,7 +16,7 @@ export const myAdsStrings = {
   emptyMessage: 'النشر مجاني ويأخذ دقيقة، ونبشّر به كل من يبحث عن مثله.',
   guestMessage: 'سجّل الدخول لتنشر مجاناً، وتعرف كم شخصاً شاهد إعلانك أو يبحث عن مثله.',
   stateFilter: 'حالة الإعلان',
-  stateFilters: { all: 'الكل', active: 'المنشورة', paused: 'الموقوفة', draft: 'المسودات' },
+  allStates: 'الكل',
   states: { active: 'منشور', paused: 'موقوف', draft: 'مسودة', removed: 'أزالته الإدارة' },
   noAdsInStateTitle: 'لا إعلانات هنا',
   noAdsInStateMessage: 'ليس عندك إعلان بهذه الحالة الآن.',

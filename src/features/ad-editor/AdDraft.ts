@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import compact from 'lodash/compact';
 import isEqual from 'lodash/isEqual';
 
-import { apiClient } from '@/api';
+import { apiClient, deleteIfExists } from '@/api';
 import { type Ad, getAdPath } from '@/features/ads';
 import type { Services } from '@/services/Services';
 
@@ -33,7 +33,7 @@ function hasContent({ adId, values, mediaItems }: StoredDraft): boolean {
   return adId !== null || mediaItems.length > 0 || !isEqual(values, emptyValues);
 }
 
-/** The ad being edited. Each change is written to the phone, so that it survives a kill. */
+/** The ad being edited. Each change is written to the phone, so that it outlives the process. */
 export class AdDraft {
   readonly media: MediaList;
   readonly initialValues: AdFormValues;
@@ -42,12 +42,13 @@ export class AdDraft {
   /** An active or paused ad, whose fields change on the server only when the user saves. */
   readonly isPublished: boolean;
 
+  /** True once the user has left, or the draft is submitted or deleted. */
+  isClosed = false;
+
   private readonly idempotencyKey: string;
   private adId: string | null;
   private values: AdFormValues;
   private submission: Promise<Ad> | null = null;
-  private hasChanged = false;
-  private isClosed = false;
 
   /** `ad` is the server's copy, or null when there is none or it could not be loaded. */
   constructor(
@@ -84,28 +85,34 @@ export class AdDraft {
   }
 
   async deleteDraft(): Promise<void> {
-    if (this.adId !== null) await apiClient.delete(getAdPath(this.adId));
+    if (this.adId !== null) await deleteIfExists(getAdPath(this.adId));
     this.removeLocalCopy();
   }
 
-  /** Call when the user leaves. Resolves to whether a draft was saved to My Ads. */
-  async close(): Promise<boolean> {
+  /** Call when the user leaves. Resolves to where a draft was saved, or null when none was. */
+  async close(): Promise<'server' | 'phone' | null> {
     if (this.submission) await Promise.allSettled([this.submission]);
-    if (this.isClosed) return false;
+    if (this.isClosed) return null;
     if (this.isPublished) {
       this.removeLocalCopy();
       await this.media.removeUnfinishedItems();
-      return false;
+      return null;
     }
 
     this.isClosed = true;
     this.media.abortUploads();
-    if (this.adId === null || !(this.hasChanged || this.isRestored)) return false;
     const { drafts } = this.services.storage;
+    // There is no entry when nothing changed, or when the end of the session removed it.
+    const storedDraft = readDraft(drafts, this.entryName);
+    if (storedDraft === null || !hasContent(storedDraft)) return null;
+    if (this.adId === null) return 'phone';
+
     releaseNewAdEntry(drafts, this.adId);
-    await this.saveToServer();
-    if (this.media.getItems().every(isReady)) removeDraft(drafts, this.adId);
-    return true;
+    // After a failed request My Ads still lists the draft, and the phone's copy restores its input.
+    const [{ status }] = await Promise.allSettled([this.saveToServer()]);
+    const isFullySaved = status === 'fulfilled' && this.media.getItems().every(isReady);
+    if (isFullySaved) removeDraft(drafts, this.adId);
+    return 'server';
   }
 
   private async sendSubmission(): Promise<Ad> {
@@ -131,7 +138,6 @@ export class AdDraft {
 
   private storeChange(): void {
     if (this.isClosed) return;
-    this.hasChanged = true;
     const { idempotencyKey, adId, values } = this;
     const draft = { idempotencyKey, adId, values, mediaItems: this.media.getItems() };
     writeDraft(this.services.storage.drafts, this.entryName, draft);

@@ -1,9 +1,14 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { buildAd, buildMedia, priceGuidanceFixture } from '@/testing/adFixtures';
 import { createFakeServices } from '@/testing/fakeServices';
 import { userFixture } from '@/testing/fixtures';
-import { mockErrorResponse, mockResponse, TEST_API_URL } from '@/testing/mockServer';
+import {
+  mockErrorResponse,
+  mockNetworkFailure,
+  mockResponse,
+  TEST_API_URL,
+} from '@/testing/mockServer';
 import { renderApp } from '@/testing/renderApp';
 
 import { toFormValues } from './adForm';
@@ -19,6 +24,13 @@ async function pressButton(name: string | RegExp) {
 
 async function typeRent(text: string) {
   fireEvent.changeText(await screen.findByLabelText('الإيجار الشهري'), text);
+}
+
+function renderWithStoredDraft(adId: string | null) {
+  const services = createFakeServices();
+  const draft = { idempotencyKey: 'key', adId, values: toFormValues(draftAd), mediaItems: [] };
+  writeDraft(services.storage.drafts, NEW_AD_ENTRY, draft);
+  renderApp('/ads/new', { isSignedIn: true, services });
 }
 
 function openEditor(ad = draftAd as typeof activeAd) {
@@ -56,31 +68,15 @@ test('typed text is there on the next visit', async () => {
 });
 
 test('an interrupted draft that has since been published is not restored', async () => {
-  const services = createFakeServices();
-  const draft = {
-    idempotencyKey: 'key',
-    adId: '10',
-    values: toFormValues(draftAd),
-    mediaItems: [],
-  };
-  writeDraft(services.storage.drafts, NEW_AD_ENTRY, draft);
   mockResponse('get', '/ads/10', activeAd);
 
-  renderApp('/ads/new', { isSignedIn: true, services });
+  renderWithStoredDraft('10');
 
   expect(await screen.findByLabelText('الإيجار الشهري')).toHaveDisplayValue('');
 });
 
 test('starting over clears the restored draft', async () => {
-  const services = createFakeServices();
-  const draft = {
-    idempotencyKey: 'key',
-    adId: null,
-    values: toFormValues(draftAd),
-    mediaItems: [],
-  };
-  writeDraft(services.storage.drafts, NEW_AD_ENTRY, draft);
-  renderApp('/ads/new', { isSignedIn: true, services });
+  renderWithStoredDraft(null);
 
   await pressButton('ابدأ من جديد');
   await pressButton('احذف المسودة');
@@ -165,4 +161,78 @@ test("another user's ad cannot be edited", async () => {
   openEditor(buildAd());
 
   expect(await screen.findByText('هذا الإعلان لم يعد متاحاً')).toBeOnTheScreen();
+});
+
+describe('Publish with a failed upload', () => {
+  async function publishWithFailedUpload() {
+    const app = openEditor();
+    mockResponse('delete', '/media/7');
+    app.services.media.uploadFile.mockRejectedValueOnce(new Error('Connection lost.'));
+    await pressButton('من الألبوم');
+    await screen.findByText('لم يُرفع');
+    await pressButton('انشر الإعلان');
+    return { ...app, sheet: within(await screen.findByLabelText('الرفع لم يكتمل')) };
+  }
+
+  test('names the item and publishes nothing', async () => {
+    const { publications, sheet } = await publishWithFailedUpload();
+
+    expect(sheet.getByText(/ما قدرنا نرفع الصورة 2/)).toBeOnTheScreen();
+    expect(publications).toEqual([]);
+  });
+
+  test('continues without the item when the user agrees', async () => {
+    await publishWithFailedUpload();
+
+    await pressButton('تابع بما تم رفعه');
+
+    expect(await screen.findByText('إعلانك الآن في السوق')).toBeOnTheScreen();
+  });
+
+  test('offers to retry the item', async () => {
+    const { sheet } = await publishWithFailedUpload();
+
+    fireEvent.press(sheet.getByRole('button', { name: 'أعد الرفع' }));
+
+    expect(await screen.findByLabelText('الصورة 2، تم الرفع')).toBeOnTheScreen();
+  });
+});
+
+test('leaving while Publish waits for an upload keeps the ad as a draft', async () => {
+  const { services, publications } = openEditor();
+  services.media.uploadFile.mockImplementation(
+    (_uri, _url, { signal }) =>
+      new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+  );
+  await pressButton('من الألبوم');
+  await waitFor(() => expect(services.media.uploadFile).toHaveBeenCalled());
+  await pressButton('انشر الإعلان');
+  await screen.findByText('ننتظر اكتمال الرفع');
+
+  await pressButton('رجوع');
+
+  expect(await screen.findByText('حفظنا المسودة في إعلاناتي')).toBeOnTheScreen();
+  expect(publications).toEqual([]);
+});
+
+test('leaving a new ad without media says that its text is kept', async () => {
+  renderApp('/ads/new', { isSignedIn: true });
+  await typeRent('420');
+
+  await pressButton('رجوع');
+
+  expect(await screen.findByText(/حفظنا ما كتبته/)).toBeOnTheScreen();
+});
+
+test('a draft that the server did not receive is restored from the phone', async () => {
+  const { services, unmount } = openEditor();
+  mockNetworkFailure('patch', '/ads/10');
+  await typeRent('420');
+  await pressButton('رجوع');
+  await screen.findByText('حفظنا المسودة في إعلاناتي');
+  unmount();
+
+  renderApp('/ads/10/edit', { services });
+
+  expect(await screen.findByDisplayValue('420')).toBeOnTheScreen();
 });

@@ -15,13 +15,13 @@ interface EditorProps {
   onStartOver: () => void;
 }
 
-/** Continues a draft that a kill interrupted, unless it has since been deleted or published. */
+/** Continues the draft of a killed process, unless it has since been deleted or published. */
 function InterruptedAdEditor({ adId, onStartOver }: EditorProps & { adId: string }) {
   const { drafts } = useServices().storage;
   const { ad, hasFetched, query } = useFreshAd(adId);
   const [decision, setDecision] = useState<'continue' | 'discard' | null>(null);
 
-  // Without an answer from the server, the copy on the phone is enough to continue.
+  // Without a response from the server, the copy on the phone is enough to continue.
   if (decision === null && (hasFetched || query.isPaused)) {
     const isObsolete = isNotFoundError(query.error) || (query.data?.state ?? 'draft') !== 'draft';
     setDecision(isObsolete ? 'discard' : 'continue');

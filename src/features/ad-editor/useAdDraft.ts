@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import type { Ad } from '@/features/ads';
+import { type Ad, adKeys } from '@/features/ads';
 import { useRefreshAdLists } from '@/features/my-ads';
 import { adEditorStrings } from '@/i18n/adEditor';
 import { useServices } from '@/services/ServicesContext';
@@ -14,6 +15,7 @@ import { adFormSchema, type AdFormValues } from './adForm';
 /** Binds a form to an AdDraft for as long as the editor is mounted. */
 export function useAdDraft(entryName: string, ad: Ad | null) {
   const services = useServices();
+  const queryClient = useQueryClient();
   const toast = useToast();
   const refreshAdLists = useRefreshAdLists();
   const [draft] = useState(() => new AdDraft(services, entryName, ad));
@@ -29,9 +31,10 @@ export function useAdDraft(entryName: string, ad: Ad | null) {
   useEffect(() => draft.setValues(values), [draft, values]);
 
   const closeDraft = useEffectEvent(async () => {
-    // When the server does not take the draft, the copy on the phone still has everything.
-    const isSaved = await draft.close().catch(() => false);
-    if (isSaved) toast.showSuccess(adEditorStrings.draftSaved);
+    const destination = await draft.close();
+    if (destination) toast.showSuccess(adEditorStrings.draftSaved[destination]);
+    // Added and removed items reach the server without a submission.
+    if (ad) void queryClient.invalidateQueries({ queryKey: adKeys.detail(ad.id) });
     await refreshAdLists();
   });
   useEffect(() => {

@@ -4,17 +4,23 @@ import { Keyboard } from 'react-native';
 
 import { type PriceGuidance, usePriceGuidanceQuery } from '@/features/ads';
 import { useStoreChangedAd } from '@/features/my-ads';
-import { adEditorStrings } from '@/i18n/adEditor';
 import { getFieldErrorMessage } from '@/i18n/errors';
 import { useToast } from '@/ui';
 
 import type { AdDraft } from './AdDraft';
 import type { AdFields } from './adForm';
+import { isFailed } from './media/mediaItems';
 import type { AdForm } from './useAdDraft';
 
 export interface ImplausiblePrice {
   price: number;
   medianPrice: number;
+}
+
+/** The checks that the user has chosen to override. */
+interface Confirmations {
+  isPriceConfirmed?: boolean;
+  areFailedUploadsSkipped?: boolean;
 }
 
 function checkPrice(price: number, guidance?: PriceGuidance | null): ImplausiblePrice | null {
@@ -23,12 +29,13 @@ function checkPrice(price: number, guidance?: PriceGuidance | null): Implausible
   return isPlausible ? null : { price, medianPrice: guidance.medianPrice };
 }
 
-/** Submits the draft once its price is plausible or confirmed and its uploads have ended. */
+/** Submits `draft` after its uploads end. An implausible price or a failed upload asks first. */
 export function useSubmitAd(draft: AdDraft, form: AdForm, fields: AdFields) {
   const toast = useToast();
   const storeChangedAd = useStoreChangedAd();
   const guidanceQuery = usePriceGuidanceQuery(fields);
   const [implausiblePrice, setImplausiblePrice] = useState<ImplausiblePrice | null>(null);
+  const [isReviewingFailedUploads, setIsReviewingFailedUploads] = useState(false);
   const [isCorrectingPrice, setIsCorrectingPrice] = useState(false);
 
   // A closing sheet dismisses the keyboard in an effect, so the focus must come after it.
@@ -47,13 +54,17 @@ export function useSubmitAd(draft: AdDraft, form: AdForm, fields: AdFields) {
   }
 
   const mutation = useMutation({
-    async mutationFn({ isPriceConfirmed }: { isPriceConfirmed: boolean }) {
+    async mutationFn({ isPriceConfirmed, areFailedUploadsSkipped }: Confirmations) {
       const priceToConfirm = isPriceConfirmed ? null : await findImplausiblePrice();
       setImplausiblePrice(priceToConfirm);
       if (priceToConfirm) return null;
-      if (await draft.media.waitForUploads()) return draft.submit();
-      toast.showError(adEditorStrings.uploadFailedBeforeSave);
-      return null;
+
+      await draft.media.waitForUploads();
+      // Leaving the editor cancels a submission that has not been sent.
+      if (draft.isClosed) return null;
+      const hasFailedUploads = !areFailedUploadsSkipped && draft.media.getItems().some(isFailed);
+      setIsReviewingFailedUploads(hasFailedUploads);
+      return hasFailedUploads ? null : draft.submit();
     },
     onMutate() {
       Keyboard.dismiss();
@@ -74,8 +85,13 @@ export function useSubmitAd(draft: AdDraft, form: AdForm, fields: AdFields) {
     implausiblePrice,
     submittedAd: mutation.data ?? null,
     isSubmitting: mutation.isPending,
-    submitAd: () => mutation.mutate({ isPriceConfirmed: false }),
+    submitAd: () => mutation.mutate({}),
     confirmPrice: () => mutation.mutate({ isPriceConfirmed: true }),
+    isReviewingFailedUploads,
+    // The price is checked before the uploads, so it has passed by now.
+    skipFailedUploads: () =>
+      mutation.mutate({ isPriceConfirmed: true, areFailedUploadsSkipped: true }),
+    closeFailedUploads: () => setIsReviewingFailedUploads(false),
     correctPrice() {
       setImplausiblePrice(null);
       setIsCorrectingPrice(true);

@@ -69,7 +69,7 @@ export function AlertInboxScreen() {
             <IconButton
               icon="settings-outline"
               label={notificationSettingsStrings.title}
-              onPress={() => router.push('/settings/notifications')}
+              onPress={() => router.navigate('/settings/notifications')}
             />
           )
         }

@@ -61,6 +61,6 @@ test('the start of quiet hours cannot equal their end', async () => {
   fireEvent.press(await screen.findByText('يبدأ'));
 
   const morningHours = within(await screen.findByLabelText('صباحاً'));
-  expect(morningHours.getByRole('radio', { name: '6' })).toBeOnTheScreen();
-  expect(morningHours.queryByRole('radio', { name: '7' })).toBeNull();
+  expect(morningHours.getByRole('radio', { name: '6' })).toBeEnabled();
+  expect(morningHours.getByRole('radio', { name: '7' })).toBeDisabled();
 });

@@ -1,7 +1,7 @@
 import { type User, useUpdateUserMutation } from '@/features/session';
 import { useToast } from '@/ui';
 
-export type AlertPreferences = Pick<User, 'alertsEnabled' | 'quietHoursStart' | 'quietHoursEnd'>;
+type AlertPreferences = Pick<User, 'alertsEnabled' | 'quietHoursStart' | 'quietHoursEnd'>;
 
 /** A change shows at once, and reverts with a message when its request fails. */
 export function useAlertPreferences(user: User) {

@@ -1,13 +1,8 @@
-import {
-  focusManager,
-  type QueryClient,
-  type QueryKey,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { io } from 'socket.io-client';
 
-import { useIsOnline } from '@/api';
+import { restartQueries, useIsOnline } from '@/api';
 import { searchKeys } from '@/features/searches';
 import { useServices } from '@/services/ServicesContext';
 
@@ -15,12 +10,6 @@ import { alertKeys } from './queries';
 
 function useIsInForeground(): boolean {
   return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-}
-
-async function restartQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
-  // Invalidation alone lets a query's first request finish, and its response may predate the event.
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
 }
 
 /** Refetches badges, results and the inbox when the server reports that they changed. */

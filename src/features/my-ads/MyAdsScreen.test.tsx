@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildAd } from '@/testing/adFixtures';
-import { mockNetworkFailure, mockResponse } from '@/testing/mockServer';
+import { mockErrorResponse, mockNetworkFailure, mockResponse } from '@/testing/mockServer';
 import { renderApp } from '@/testing/renderApp';
 
 import type { OwnAd } from './queries';
@@ -71,14 +71,14 @@ test('a failed pause is reported, and the ad stays active', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'إيقاف' }));
 
   expect(await screen.findByText(/لا يوجد اتصال/)).toBeOnTheScreen();
-  expect(screen.getByText('منشور')).toBeOnTheScreen();
+  expect(screen.getByTestId('own-ad-card')).toHaveTextContent(/منشور/);
 });
 
 test('a state filter is sent to the server', async () => {
   const requests = mockOwnAd();
   openMyAds();
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'المسودات' }));
+  fireEvent.press(await screen.findByRole('radio', { name: 'مسودة' }));
 
   await waitFor(() => expect(requests.at(-1)?.query).toEqual({ state: 'draft' }));
 });
@@ -91,4 +91,16 @@ test('a reference number is read in Arabic digits', async () => {
   fireEvent.changeText(screen.getByLabelText('ابحث برقم الإعلان'), '#١٠٠٠١٠');
 
   await waitFor(() => expect(requests.at(-1)?.query).toEqual({ referenceNumber: '100010' }));
+});
+
+test("a pause that the ad's state no longer allows shows the current state", async () => {
+  mockOwnAd();
+  mockErrorResponse('post', '/ads/10/pause', 404, { code: 'not_found' });
+  openMyAds();
+  const pauseButton = await screen.findByRole('button', { name: 'إيقاف' });
+  mockOwnAd({ state: 'removed', removalReason: 'الصور لا تخص العقار' });
+
+  fireEvent.press(pauseButton);
+
+  expect(await screen.findByText('أزالته الإدارة')).toBeOnTheScreen();
 });

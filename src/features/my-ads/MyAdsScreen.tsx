@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { PagedQuery } from '@/api';
 import { SignInPrompt, useIsSignedIn, useSignInGate } from '@/features/session';
@@ -44,15 +44,13 @@ function NoAds({ filter: { state, referenceNumber }, onClearFilter, onPostAd }: 
 
 /** A tab stays mounted, so returning to it would otherwise keep old counts. */
 function useRefetchOnFocus(query: PagedQuery<unknown>['query']) {
-  const queryRef = useRef(query);
-  useEffect(() => {
-    queryRef.current = query;
+  const isFocused = useIsFocused();
+  const refetchIfStale = useEffectEvent(() => {
+    if (query.isStale) void query.refetch({ cancelRefetch: false });
   });
-  useFocusEffect(
-    useCallback(() => {
-      if (queryRef.current.isStale) void queryRef.current.refetch({ cancelRefetch: false });
-    }, []),
-  );
+  useEffect(() => {
+    if (isFocused) refetchIfStale();
+  }, [isFocused]);
 }
 
 function OwnAdList({ onPostAd }: { onPostAd: () => void }) {
@@ -98,8 +96,8 @@ function OwnAdList({ onPostAd }: { onPostAd: () => void }) {
 }
 
 export function MyAdsScreen() {
-  const requireSignIn = useSignInGate();
-  const postAd = () => requireSignIn(openNewAd);
+  const runWhenSignedIn = useSignInGate();
+  const postAd = () => runWhenSignedIn(openNewAd);
 
   return (
     <Screen>

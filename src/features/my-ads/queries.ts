@@ -1,6 +1,14 @@
 import { type InfiniteData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { apiClient, type Page, type PagedQuery, type Schemas, usePagedQuery } from '@/api';
+import {
+  apiClient,
+  deleteIfExists,
+  type Page,
+  type PagedQuery,
+  restartQueries,
+  type Schemas,
+  usePagedQuery,
+} from '@/api';
 import { type Ad, adKeys, getAdPath } from '@/features/ads';
 import { PERSONAL_KEY } from '@/features/session';
 
@@ -41,7 +49,7 @@ export function useRefreshAdLists(): () => Promise<unknown> {
   const queryClient = useQueryClient();
   return () =>
     Promise.all([
-      queryClient.invalidateQueries({ queryKey: ownAdKeys.all }),
+      restartQueries(queryClient, ownAdKeys.all),
       queryClient.invalidateQueries({ queryKey: adKeys.lists }),
     ]);
 }
@@ -78,10 +86,13 @@ export function useStoreChangedAd(): (ad: Ad) => void {
 }
 
 export function useAdCommandMutation(command: 'pause' | 'resume' | 'duplicate') {
+  const refreshAdLists = useRefreshAdLists();
   return useMutation({
     mutationFn: async (adId: string) =>
       (await apiClient.post<Ad>(`${getAdPath(adId)}/${command}`)).data,
     onSuccess: useStoreChangedAd(),
+    // Another device or a moderator may have changed the ad.
+    onError: () => void refreshAdLists(),
   });
 }
 
@@ -98,7 +109,7 @@ export function useDeleteAdMutation() {
   const queryClient = useQueryClient();
   const updateOwnAds = useUpdateOwnAds();
   return useMutation({
-    mutationFn: (adId: string) => apiClient.delete(getAdPath(adId)),
+    mutationFn: (adId: string) => deleteIfExists(getAdPath(adId)),
     onSuccess(_response, adId) {
       queryClient.removeQueries({ queryKey: adKeys.detail(adId) });
       updateOwnAds((ads) => ads.filter(({ id }) => id !== adId));

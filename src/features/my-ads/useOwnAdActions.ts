@@ -24,21 +24,26 @@ export function useOwnAdActions() {
     mutation: UseMutationResult<Result, Error, string>,
     onSuccess: (result: Result) => void,
   ): OwnAdAction {
-    return {
-      run: (adId) => mutation.mutateAsync(adId).then(onSuccess, toast.showError),
-      isRunningFor: (adId) => mutation.isPending && mutation.variables === adId,
-    };
+    const isRunningFor = (adId: string) => mutation.isPending && mutation.variables === adId;
+    async function run(adId: string) {
+      // A repeated `duplicate` request would create a second draft.
+      if (!isRunningFor(adId)) await mutation.mutateAsync(adId).then(onSuccess, toast.showError);
+    }
+    return { run, isRunningFor };
   }
-  const announce = (message: string) => () => toast.showSuccess(message);
+  const createSuccessHandler = (message: string) => () => toast.showSuccess(message);
 
   return {
-    pause: createAction(useAdCommandMutation('pause'), announce(myAdsStrings.paused)),
-    resume: createAction(useAdCommandMutation('resume'), announce(myAdsStrings.resumed)),
+    pause: createAction(useAdCommandMutation('pause'), createSuccessHandler(myAdsStrings.paused)),
+    resume: createAction(
+      useAdCommandMutation('resume'),
+      createSuccessHandler(myAdsStrings.resumed),
+    ),
     duplicate: createAction(useAdCommandMutation('duplicate'), (copy) => openAdEditor(copy.id)),
-    delete: createAction(useDeleteAdMutation(), announce(myAdsStrings.deleted)),
+    delete: createAction(useDeleteAdMutation(), createSuccessHandler(myAdsStrings.deleted)),
     confirmAvailability: createAction(
       useConfirmAvailabilityMutation(),
-      announce(myAdsStrings.availabilityConfirmed),
+      createSuccessHandler(myAdsStrings.availabilityConfirmed),
     ),
   };
 }

@@ -14,7 +14,7 @@ function SavedSearchForm({ search }: { search: SavedSearch }) {
   const toast = useToast();
   const update = useUpdateSearchMutation(search.id);
 
-  // An effect, so that the form has released its guard against leaving.
+  // Navigation runs in an effect, after the render that disables DiscardGuard.
   useEffect(() => {
     if (update.isSuccess) router.dismissTo(`/searches/${search.id}`);
   }, [update.isSuccess, search.id]);

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/testing/fakeServices';
 import { userFixture } from '@/testing/fixtures';
-import { mockNetworkFailure, mockResponse } from '@/testing/mockServer';
+import { mockErrorResponse, mockNetworkFailure, mockResponse } from '@/testing/mockServer';
 import { renderApp } from '@/testing/renderApp';
 import { buildSearch } from '@/testing/searchFixtures';
 
@@ -67,4 +67,14 @@ test('a banner says when the main switch is off', async () => {
   renderMySearches();
 
   expect(await screen.findByText('أوقفت كل التنبيهات')).toBeOnTheScreen();
+});
+
+test('deleting a search that another device has deleted succeeds', async () => {
+  mockErrorResponse('delete', '/searches/7', 404, { code: 'not_found' });
+  renderMySearches();
+
+  await chooseMenuAction('حذف الطلب');
+  fireEvent.press(await screen.findByRole('button', { name: 'حذف' }));
+
+  expect(await screen.findByText('حذفنا الطلب')).toBeOnTheScreen();
 });

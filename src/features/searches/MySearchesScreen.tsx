@@ -33,7 +33,7 @@ const skeleton = (
 );
 
 function NoSearches() {
-  const signInAction = { label: commonStrings.signIn, onPress: () => router.push('/sign-in') };
+  const signInAction = { label: commonStrings.signIn, onPress: () => router.navigate('/sign-in') };
   return (
     <EmptyState
       illustration="alerts"

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { http } from 'msw';
 
-import { mockNetworkFailure, mockResponse } from '@/testing/mockServer';
+import { mockNetworkFailure, mockResponse, mockServer, TEST_API_URL } from '@/testing/mockServer';
 import { renderApp } from '@/testing/renderApp';
 import {
   buildCarCriteria,
@@ -122,4 +123,26 @@ test('a sentence that is not understood leaves the form as it was', async () => 
 
   expect(await screen.findByText(/ما فهمنا الجملة/)).toBeOnTheScreen();
   expect(screen.getByLabelText('أعلى إيجار شهري')).toHaveDisplayValue('400');
+});
+
+test('leaving with a typed sentence asks first', async () => {
+  renderEditor();
+  fireEvent.changeText(await screen.findByLabelText('طلبك في جملة'), 'شقة بالسالمية');
+
+  fireEvent.press(screen.getByRole('button', { name: 'رجوع' }));
+
+  expect(await screen.findByText('تخرج بدون حفظ؟')).toBeOnTheScreen();
+});
+
+test('a search saved during the first request for the list still opens', async () => {
+  mockCreation();
+  const firstListRequest = jest.fn(() => new Promise<never>(() => {}));
+  mockServer.use(http.get(`${TEST_API_URL}/searches`, firstListRequest));
+  renderEditor(buildCriteria());
+  await waitFor(() => expect(firstListRequest).toHaveBeenCalled());
+  mockResponse('get', '/searches', { items: [buildSearch()] });
+
+  await pressSave();
+
+  expect(await screen.findByRole('heading', { name: 'شقة من غرفتين' })).toBeOnTheScreen();
 });

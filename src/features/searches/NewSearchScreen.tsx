@@ -22,7 +22,7 @@ export function NewSearchScreen() {
   const [wasOpenedSignedIn] = useState(useIsSignedIn());
   const isAtLimit = useIsAtSearchLimit() && wasOpenedSignedIn && creation.isIdle;
 
-  // An effect, so that the form has released its guard against leaving.
+  // Navigation runs in an effect, after the render that disables DiscardGuard.
   useEffect(() => {
     if (savedSearchId) router.replace(`/searches/${savedSearchId}`);
   }, [savedSearchId]);

@@ -69,6 +69,7 @@ test("an ad published since the last visit is marked, unless it is the user's ow
   const publishedAt = '2026-01-02T09:00:00Z';
   const ownAd = buildAd({ id: '21', publishedAt, advertiser: userFixture });
   const items = [ownAd, buildAd({ id: '20', publishedAt, price: 390 }), buildAd()];
+  mockResponse('post', '/searches/7/open');
   mockResponse('get', RESULTS_PATH, buildResults({ matches: { items, nextCursor: null } }));
   renderResults();
 
@@ -79,4 +80,25 @@ test('the results of a deleted search say so', async () => {
   renderResults('8');
 
   expect(await screen.findByText('هذا الطلب غير موجود')).toBeOnTheScreen();
+});
+
+test('a marked ad without a match record also updates the time of the last visit', async () => {
+  const items = [buildAd({ publishedAt: '2026-01-02T09:00:00Z' })];
+  mockResponse('get', RESULTS_PATH, buildResults({ matches: { items, nextCursor: null } }));
+  const openRequests = mockResponse('post', '/searches/7/open');
+
+  renderResults();
+
+  await waitFor(() => expect(openRequests).toHaveLength(1));
+});
+
+test('a first match does not replace the near matches that the user is reading', async () => {
+  mockResponse('get', RESULTS_PATH, buildResults({ nearMatches }));
+  renderResults();
+  await screen.findByText('الإيجار أعلى من حدّك بـ 30 د.ك');
+
+  mockResponse('get', RESULTS_PATH, buildResults({ matches, nearMatches }));
+  act(() => openSockets.forEach((socket) => socket.receiveEvent('alerts_changed')));
+
+  expect(await screen.findByRole('tab', { name: 'مطابق (2)' })).not.toBeSelected();
 });

@@ -8,15 +8,15 @@ import { EMPTY_CRITERIA, type SearchCriteria } from './criteria';
 
 /** Opens the Search Editor with `criteria` filled in. A guest signs in on Save. */
 export function openSearchEditor(criteria: Partial<SearchCriteria> = {}): void {
-  router.push({ pathname: '/searches/new', params: { criteria: JSON.stringify(criteria) } });
+  router.navigate({ pathname: '/searches/new', params: { criteria: JSON.stringify(criteria) } });
 }
 
 export function openSavedSearchEditor(searchId: string): void {
-  router.push(`/searches/${searchId}/edit`);
+  router.navigate(`/searches/${searchId}/edit`);
 }
 
 export function openSearchResults(searchId: string): void {
-  router.push(`/searches/${searchId}`);
+  router.navigate(`/searches/${searchId}`);
 }
 
 export function goToMySearches(): void {

@@ -1,7 +1,6 @@
 import {
   keepPreviousData,
   type QueryClient,
-  skipToken,
   useMutation,
   useQuery,
   useQueryClient,
@@ -9,7 +8,7 @@ import {
 import { HttpStatusCode } from 'axios';
 import sumBy from 'lodash/sumBy';
 
-import { apiClient, limits, type Schemas } from '@/api';
+import { apiClient, deleteIfExists, limits, restartQueries, type Schemas } from '@/api';
 import { useRequestPushPermission } from '@/features/push';
 import { PERSONAL_KEY, useIsSignedIn } from '@/features/session';
 
@@ -19,7 +18,7 @@ export const searchKeys = {
   all: [...PERSONAL_KEY, 'searches'] as const,
   list: [...PERSONAL_KEY, 'searches', 'list'] as const,
   results: (searchId: string) => [...PERSONAL_KEY, 'searches', 'results', searchId] as const,
-  preview: (criteria: SearchCriteria | null) => ['search-preview', criteria] as const,
+  preview: (criteria: SearchCriteria) => ['search-preview', criteria] as const,
   similar: (adId: string) => ['similar-search', adId] as const,
 };
 
@@ -42,15 +41,13 @@ export function useIsAtSearchLimit(): boolean {
   return (useSearchesQuery().data?.length ?? 0) >= limits.maxSearchesPerUser;
 }
 
-/** Counts the ads that unsaved `criteria` match. Null sends no request. */
-export function useSearchPreviewQuery(criteria: SearchCriteria | null) {
+/** Counts the ads that unsaved `criteria` match. */
+export function useSearchPreviewQuery(criteria: SearchCriteria) {
   return useQuery({
     queryKey: searchKeys.preview(criteria),
-    queryFn: criteria
-      ? async ({ signal }) =>
-          (await apiClient.post<Schemas['ResultCounts']>('/searches/preview', criteria, { signal }))
-            .data
-      : skipToken,
+    queryFn: async ({ signal }) =>
+      (await apiClient.post<Schemas['ResultCounts']>('/searches/preview', criteria, { signal }))
+        .data,
     placeholderData: keepPreviousData,
     // Each edit has its own key, and these would displace useful lists from the offline cache.
     gcTime: 0,
@@ -82,7 +79,7 @@ function updateCachedSearches(
     searchKeys.list,
     (searches) => searches && update(searches),
   );
-  void queryClient.invalidateQueries({ queryKey: searchKeys.list });
+  void restartQueries(queryClient, searchKeys.list);
 }
 
 /** `isNew` is false when the user already had an identical search. */
@@ -125,7 +122,7 @@ export function useUpdateSearchMutation(searchId: string) {
 export function useDeleteSearchMutation(searchId: string) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: () => apiClient.delete(`/searches/${searchId}`),
+    mutationFn: () => deleteIfExists(`/searches/${searchId}`),
     onSuccess: () =>
       updateCachedSearches(queryClient, (searches) => searches.filter(({ id }) => id !== searchId)),
   });

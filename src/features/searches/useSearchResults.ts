@@ -1,13 +1,10 @@
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
 
 import { apiClient, type Schemas, usePagedQuery } from '@/api';
-import type { Ad } from '@/features/ads';
-import { useCurrentUserQuery } from '@/features/session';
-import { useMarkAsSeen } from '@/lib/useMarkAsSeen';
 
 import type { SavedSearch } from './criteria';
-import { searchKeys, useMarkSearchOpenedMutation } from './queries';
+import { searchKeys } from './queries';
+import { useNewAdIds } from './useNewAdIds';
 
 interface ResultCursors {
   matchCursor?: string;
@@ -19,7 +16,7 @@ async function fetchResults(searchId: string, params?: ResultCursors) {
   return (await apiClient.get<Schemas['SearchResults']>(path, { params })).data;
 }
 
-/** Loads both sections of a search's results, and resets its badge once they are on screen. */
+/** Loads both sections of a search's results. */
 export function useSearchResults(search: SavedSearch) {
   const searchId = search.id;
   const queryClient = useQueryClient();
@@ -49,26 +46,15 @@ export function useSearchResults(search: SavedSearch) {
     staleTime: 0,
   });
 
-  const markOpened = useMarkSearchOpenedMutation(searchId);
-  const newAdIds = useMarkAsSeen(overviewQuery, overviewQuery.data?.newAdIds ?? [], () =>
-    markOpened.mutate(),
-  );
-
-  // An ad that is matched between a response and the reset is in no response's `newAdIds`.
-  const [previousVisitTime] = useState(Date.parse(search.lastOpenedAt));
-  const userId = useCurrentUserQuery().data?.id;
-  function isNewAd({ id, advertiser, publishedAt }: Ad): boolean {
-    const isPublishedSinceVisit =
-      publishedAt !== null && Date.parse(publishedAt) > previousVisitTime;
-    return newAdIds.includes(id) || (isPublishedSinceVisit && advertiser.id !== userId);
-  }
+  const newAdIds = useNewAdIds(search, overviewQuery);
 
   // Both lists are refreshed together, so that neither disagrees with its count.
   const refresh = () => Promise.all([matches.refresh(), nearMatches.refresh()]);
   return {
     counts: overviewQuery.data,
+    areCountsFresh: overviewQuery.isFetchedAfterMount && overviewQuery.isSuccess,
     matches: { ...matches, refresh },
     nearMatches: { ...nearMatches, refresh },
-    isNewAd,
+    newAdIds,
   };
 }

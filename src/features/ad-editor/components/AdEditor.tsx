@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { useIsOnline } from '@/api';
@@ -12,8 +13,10 @@ import { getPublishBlocker } from '../publishBlocker';
 import { hasUnsavedChanges } from '../unsavedChanges';
 import { useAdDraft } from '../useAdDraft';
 import { useSubmitAd } from '../useSubmitAd';
+import { CategorySelector } from './CategorySelector';
 import { DescriptionSection } from './DescriptionSection';
-import { CategorySelector, DetailsSection } from './DetailsSection';
+import { DetailsSection } from './DetailsSection';
+import { FailedUploadsSheet } from './FailedUploadsSheet';
 import { MediaSection } from './MediaSection';
 import { PriceConfirmationSheet } from './PriceConfirmationSheet';
 import { PriceSection } from './PriceSection';
@@ -47,9 +50,9 @@ export function AdEditor({ entryName, ad, onStartOver }: AdEditorProps) {
 
   // The checked values must not change while submitting waits for an upload.
   const fieldPointerEvents = submission.isSubmitting ? 'none' : 'auto';
-  const sectionProps = { form, category: values.category };
+  const { category } = values;
   return (
-    <>
+    <FormProvider {...form}>
       <ScrollContent
         footer={
           <SubmitFooter
@@ -64,18 +67,18 @@ export function AdEditor({ entryName, ad, onStartOver }: AdEditorProps) {
         {draft.isRestored && <RestoredNotice draft={draft} onStartOver={onStartOver} />}
         {!isPublished && (
           <View pointerEvents={fieldPointerEvents}>
-            <CategorySelector form={form} />
+            <CategorySelector />
           </View>
         )}
         <MediaSection list={draft.media} items={mediaItems} isPublished={isPublished} />
         <View pointerEvents={fieldPointerEvents} className="gap-4">
-          <DetailsSection {...sectionProps} />
+          <DetailsSection category={category} />
           <PriceSection
-            {...sectionProps}
+            category={category}
             price={fields.price ?? null}
             guidance={submission.guidance}
           />
-          <DescriptionSection {...sectionProps} />
+          <DescriptionSection category={category} />
         </View>
       </ScrollContent>
       <PriceConfirmationSheet
@@ -83,11 +86,18 @@ export function AdEditor({ entryName, ad, onStartOver }: AdEditorProps) {
         onConfirm={submission.confirmPrice}
         onClose={submission.correctPrice}
       />
+      <FailedUploadsSheet
+        isOpen={submission.isReviewingFailedUploads}
+        onClose={submission.closeFailedUploads}
+        list={draft.media}
+        items={mediaItems}
+        onSkip={submission.skipFailedUploads}
+      />
       {isPublished && ad && (
         <DiscardGuard
           hasUnsavedChanges={!submittedAd && hasUnsavedChanges(ad, values, mediaItems)}
         />
       )}
-    </>
+    </FormProvider>
   );
 }

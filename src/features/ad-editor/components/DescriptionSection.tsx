@@ -1,14 +1,15 @@
-import { Controller } from 'react-hook-form';
+import { Controller, useFormContext } from 'react-hook-form';
 
 import { limits } from '@/api';
 import type { Category } from '@/features/catalog';
 import { adEditorStrings } from '@/i18n/adEditor';
 import { Card, TextField } from '@/ui';
 
+import type { AdFormValues } from '../adForm';
 import { countCodePoints, limitDescription } from '../description';
-import type { AdForm } from '../useAdDraft';
 
-export function DescriptionSection({ form, category }: { form: AdForm; category: Category }) {
+export function DescriptionSection({ category }: { category: Category }) {
+  const form = useFormContext<AdFormValues>();
   return (
     <Card className="px-4 pb-3 pt-4">
       <Controller

@@ -1,7 +1,6 @@
 import compact from 'lodash/compact';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
 
 import {
   CarPicker,
@@ -14,33 +13,26 @@ import {
 import { adEditorStrings } from '@/i18n/adEditor';
 import { catalogStrings } from '@/i18n/catalog';
 import { commonStrings } from '@/i18n/common';
-import { Card, ChipGroup, Field, type Option, SegmentedControl, SelectField, Text } from '@/ui';
+import { Card, ChipGrid, ChipGroup, Field, FormNumberField, SelectField, Text } from '@/ui';
 
-import type { AdForm } from '../useAdDraft';
-import { FormNumberField } from './FormNumberField';
+import type { AdFormValues } from '../adForm';
 
 const labels = catalogStrings.fields;
 
-const CATEGORY_OPTIONS: Option<Category>[] = [
-  { value: 'property', label: adEditorStrings.categories.property, icon: 'home' },
-  { value: 'car', label: adEditorStrings.categories.car, icon: 'car-sport' },
-];
+// The studio's label is a word, so it takes two of the six columns.
+const ROOM_CELLS = ROOM_OPTIONS.map((option) => ({
+  ...option,
+  columnSpan: option.value === 0 ? 2 : 1,
+}));
+const ROOM_ROWS = [ROOM_CELLS.slice(0, 5), ROOM_CELLS.slice(5)];
 
-export function CategorySelector({ form: { control } }: { form: AdForm }) {
-  const { field } = useController({ control, name: 'category' });
-  return (
-    <SegmentedControl
-      label={labels.category}
-      options={CATEGORY_OPTIONS}
-      value={field.value}
-      onChange={field.onChange}
-    />
-  );
+function useAdField<Name extends keyof AdFormValues>(name: Name) {
+  return useController<AdFormValues, Name>({ name }).field;
 }
 
-function PropertyFields({ form: { control } }: { form: AdForm }) {
-  const propertyType = useController({ control, name: 'propertyType' }).field;
-  const rooms = useController({ control, name: 'rooms' }).field;
+function PropertyFields() {
+  const propertyType = useAdField('propertyType');
+  const rooms = useAdField('rooms');
   return (
     <>
       <Field label={labels.propertyType}>
@@ -52,9 +44,9 @@ function PropertyFields({ form: { control } }: { form: AdForm }) {
         />
       </Field>
       <Field label={labels.rooms}>
-        <ChipGroup
+        <ChipGrid
           label={labels.rooms}
-          options={ROOM_OPTIONS}
+          rows={ROOM_ROWS}
           value={rooms.value}
           onChange={rooms.onChange}
         />
@@ -63,11 +55,11 @@ function PropertyFields({ form: { control } }: { form: AdForm }) {
   );
 }
 
-function CarFields({ form }: { form: AdForm }) {
+function CarFields() {
   const catalog = useCatalog();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const make = useController({ control: form.control, name: 'makeId' }).field;
-  const model = useController({ control: form.control, name: 'modelId' }).field;
+  const make = useAdField('makeId');
+  const model = useAdField('modelId');
   const selection = { makeId: make.value, modelId: model.value };
 
   return (
@@ -79,23 +71,17 @@ function CarFields({ form }: { form: AdForm }) {
         placeholder={adEditorStrings.chooseCar}
         onPress={() => setIsPickerOpen(true)}
       />
-      <View className="flex-row gap-3">
-        <FormNumberField
-          form={form}
-          name="year"
-          label={labels.year}
-          placeholder={adEditorStrings.example('2021')}
-          className="flex-1"
-        />
-        <FormNumberField
-          form={form}
-          name="mileageKm"
-          label={labels.mileage}
-          placeholder={adEditorStrings.example('60000')}
-          unit={commonStrings.kilometre}
-          className="flex-1"
-        />
-      </View>
+      <FormNumberField<AdFormValues>
+        name="year"
+        label={labels.year}
+        placeholder={adEditorStrings.example('2021')}
+      />
+      <FormNumberField<AdFormValues>
+        name="mileageKm"
+        label={labels.mileage}
+        placeholder={adEditorStrings.example('60000')}
+        unit={commonStrings.kilometre}
+      />
       <CarPicker
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
@@ -110,10 +96,10 @@ function CarFields({ form }: { form: AdForm }) {
   );
 }
 
-function AreaField({ form: { control } }: { form: AdForm }) {
+function AreaField() {
   const catalog = useCatalog();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const area = useController({ control, name: 'areaId' }).field;
+  const area = useAdField('areaId');
   return (
     <>
       <SelectField
@@ -134,14 +120,14 @@ function AreaField({ form: { control } }: { form: AdForm }) {
   );
 }
 
-export function DetailsSection({ form, category }: { form: AdForm; category: Category }) {
+export function DetailsSection({ category }: { category: Category }) {
   return (
     <Card className="px-4 pt-3">
       <Text role="heading" variant="heading" className="mb-3">
         {adEditorStrings.details[category]}
       </Text>
-      {category === 'property' ? <PropertyFields form={form} /> : <CarFields form={form} />}
-      <AreaField form={form} />
+      {category === 'property' ? <PropertyFields /> : <CarFields />}
+      <AreaField />
     </Card>
   );
 }

@@ -8,7 +8,7 @@ import { commonStrings } from '@/i18n/common';
 import { useServices } from '@/services/ServicesContext';
 import { Card, Notice, Text } from '@/ui';
 
-import type { MediaItem } from '../media/mediaItems';
+import { isFailed, type MediaItem } from '../media/mediaItems';
 import type { MediaList } from '../media/MediaList';
 import { useMediaPicker } from '../media/useMediaPicker';
 import { MediaMenu } from './MediaMenu';
@@ -23,7 +23,7 @@ interface MediaSectionProps {
 
 /** One notice per cause, with a retry of all the items that it stopped. */
 function FailureNotices({ list, items }: Omit<MediaSectionProps, 'isPublished'>) {
-  const failedItems = items.filter((item) => item.failure !== null);
+  const failedItems = items.filter(isFailed);
   const itemsByMessage = groupBy(failedItems, (item) => item.failure?.message);
   return Object.entries(itemsByMessage).map(([message, affectedItems]) => {
     const retryAction = {

@@ -4,12 +4,23 @@ import { StyleSheet, View } from 'react-native';
 
 import { mediaStrings } from '@/i18n/adEditor';
 import { formatDuration } from '@/i18n/format';
-import { Badge, Icon, Text, Touchable } from '@/ui';
+import { Icon, type IconName, Text, Touchable } from '@/ui';
 
 import { isInProgress, isReady, type MediaItem } from '../media/mediaItems';
 
 /** The tile has a fixed size, so its captions grow less than other text. */
 const MAX_CAPTION_SCALE = 1.3;
+
+function TileLabel({ icon, label }: { icon: IconName; label: string }) {
+  return (
+    <View className="flex-row items-center gap-1 rounded-full bg-scrim px-2 py-0.5">
+      <Icon name={icon} size={12} color="white" />
+      <Text variant="captionStrong" color="white" maxFontSizeMultiplier={MAX_CAPTION_SCALE}>
+        {label}
+      </Text>
+    </View>
+  );
+}
 
 function StatusOverlay({ item }: { item: MediaItem }) {
   const { status, progress } = item;
@@ -70,10 +81,10 @@ export function MediaTile({ item, index, onPress }: MediaTileProps) {
         <View className="absolute inset-1.5 items-start justify-between">
           <View className="w-full flex-row">
             {item.durationSec !== null && (
-              <Badge tone="onPhoto" icon="play" label={formatDuration(item.durationSec)} />
+              <TileLabel icon="play" label={formatDuration(item.durationSec)} />
             )}
           </View>
-          {isCover && <Badge tone="accent" icon="star" label={mediaStrings.cover} />}
+          {isCover && <TileLabel icon="star" label={mediaStrings.cover} />}
         </View>
       ) : (
         <StatusOverlay item={item} />

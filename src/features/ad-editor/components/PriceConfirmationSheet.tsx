@@ -15,7 +15,7 @@ interface PriceConfirmationSheetProps {
 /** Correcting is the main action, since alerts sent for a mistyped price cannot be recalled. */
 export function PriceConfirmationSheet(props: PriceConfirmationSheetProps) {
   const { implausiblePrice, onConfirm, onClose } = props;
-  // The text stays while the sheet slides away.
+  // The text stays during the closing animation.
   const [shownPrice, setShownPrice] = useState(implausiblePrice);
   if (implausiblePrice && implausiblePrice !== shownPrice) setShownPrice(implausiblePrice);
   if (!shownPrice) return null;

@@ -4,24 +4,20 @@ import { type PriceGuidance, PriceGuidanceBar } from '@/features/ads';
 import type { Category } from '@/features/catalog';
 import { priceGuidanceStrings } from '@/i18n/ads';
 import { commonStrings } from '@/i18n/common';
-import { Card, Text } from '@/ui';
+import { Card, FormNumberField, Text } from '@/ui';
 
-import { getFieldLabels } from '../adForm';
-import type { AdForm } from '../useAdDraft';
-import { FormNumberField } from './FormNumberField';
+import { type AdFormValues, getFieldLabels } from '../adForm';
 
 interface PriceSectionProps {
-  form: AdForm;
   category: Category;
   price: number | null;
   guidance: PriceGuidance | null;
 }
 
-export function PriceSection({ form, category, price, guidance }: PriceSectionProps) {
+export function PriceSection({ category, price, guidance }: PriceSectionProps) {
   return (
     <Card className="px-4 pt-4">
-      <FormNumberField
-        form={form}
+      <FormNumberField<AdFormValues>
         name="price"
         label={getFieldLabels(category).price}
         unit={commonStrings.dinar}

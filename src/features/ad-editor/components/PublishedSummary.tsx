@@ -54,13 +54,13 @@ export function PublishedSummary({ ad }: { ad: Ad }) {
   return (
     <ScrollContent
       footer={
-        <View className="flex-row gap-2">
-          <Button label={myAdsStrings.goToMyAds} onPress={goToMyAds} className="flex-1" />
+        <View className="flex-row flex-wrap gap-2">
+          <Button label={myAdsStrings.goToMyAds} onPress={goToMyAds} className="grow" />
           <Button
             label={adEditorStrings.viewAd}
             variant="secondary"
             onPress={() => router.replace(getAdPath(ad.id))}
-            className="flex-1"
+            className="grow"
           />
         </View>
       }

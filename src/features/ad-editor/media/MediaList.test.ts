@@ -120,11 +120,12 @@ test('a retry frees the earlier slot and does not compress again', async () => {
   const { list, services, deletions } = createList();
   services.uploadFile.mockRejectedValueOnce(new Error('Connection lost.'));
   list.addSelection([buildPickedVideo(90)]);
-  expect(await list.waitForUploads()).toBe(false);
+  await list.waitForUploads();
 
   list.getItems().forEach((item) => list.startUpload(item));
 
-  expect(await list.waitForUploads()).toBe(true);
+  await list.waitForUploads();
+  expect(list.getItems()).toMatchObject([{ status: 'ready' }]);
   expect(deletions).toHaveLength(1);
   expect(services.compressVideo).toHaveBeenCalledTimes(1);
 });
@@ -154,11 +155,33 @@ test('an item stays when the server refuses to delete it', async () => {
   expect(list.getItems()).toEqual([item]);
 });
 
-test('an upload that a kill interrupted is resumed', async () => {
+test('an upload that was running when the process ended is resumed', async () => {
   const { list } = createList([{ ...createPickedItem(pickedPhoto), status: 'uploading' }]);
 
   list.resumeUploads();
   await list.waitForUploads();
 
   expect(list.getItems()).toMatchObject([{ status: 'ready' }]);
+});
+
+test('an upload whose file did not reach the server can be retried', async () => {
+  const { list } = createList();
+  mockErrorResponse('post', '/media/7/complete', 422, { code: 'upload_missing' });
+
+  list.addSelection([pickedPhoto]);
+  await list.waitForUploads();
+
+  expect(list.getItems()[0]?.failure?.canRetry).toBe(true);
+});
+
+test('an upload that is aborted during its reservation frees the slot', async () => {
+  const { list, deletions } = createList();
+  list.subscribe(() => {
+    if (list.getItems()[0]?.status === 'uploading') list.abortUploads();
+  });
+
+  list.addSelection([buildPickedVideo(30)]);
+  await list.waitForUploads();
+
+  expect(deletions).toHaveLength(1);
 });

@@ -60,14 +60,11 @@ export class MediaList {
     this.uploadsByKey.forEach(({ controller }) => controller.abort());
   }
 
-  /** Resolves when no upload is running, to whether none of them failed. */
-  async waitForUploads(): Promise<boolean> {
-    const awaitedKeys = new Set<string>();
+  /** Resolves when no upload is running, including those that start in the meantime. */
+  async waitForUploads(): Promise<void> {
     while (this.uploadsByKey.size > 0) {
-      this.uploadsByKey.forEach((_upload, key) => awaitedKeys.add(key));
       await Promise.all([...this.uploadsByKey.values()].map(({ completion }) => completion));
     }
-    return this.items.every((item) => isReady(item) || !awaitedKeys.has(item.key));
   }
 
   moveItem(item: MediaItem, targetIndex: number): void {

@@ -1,4 +1,4 @@
-import { apiClient, isNotFoundError, limits, type Schemas } from '@/api';
+import { apiClient, deleteIfExists, limits, type Schemas } from '@/api';
 import { mediaStrings } from '@/i18n/adEditor';
 import type { LocalFile, MediaServices, TaskOptions } from '@/services/MediaServices';
 
@@ -26,7 +26,7 @@ function checkNotAborted(signal: AbortSignal): void {
   if (signal.aborted) throw new Error('The upload was aborted.');
 }
 
-/** Takes one item from the picker to the server: shrink, reserve a slot, send, complete. */
+/** Takes one item from the picker to the server: compress, reserve a slot, send, complete. */
 export class MediaUploader {
   private lastDownscale: Promise<unknown> = Promise.resolve();
   private readonly preparedFilesByKey = new Map<string, LocalFile>();
@@ -51,6 +51,8 @@ export class MediaUploader {
       sizeBytes: file.sizeBytes,
     });
     onChange({ mediaId: upload.id });
+    // A closed editor no longer stores the id, so the next visit could not free this slot.
+    if (signal.aborted) await this.deleteItem({ mediaId: upload.id });
     checkNotAborted(signal);
 
     await this.services.uploadFile(file.uri, upload.uploadUrl, taskOptions).catch((error) => {
@@ -59,11 +61,8 @@ export class MediaUploader {
     return (await apiClient.post<Schemas['Media']>(`/media/${upload.id}/complete`)).data;
   }
 
-  async deleteItem({ mediaId }: MediaItem): Promise<void> {
-    if (mediaId === null) return;
-    await apiClient.delete(`/media/${mediaId}`).catch((error) => {
-      if (!isNotFoundError(error)) throw error;
-    });
+  async deleteItem({ mediaId }: Pick<MediaItem, 'mediaId'>): Promise<void> {
+    if (mediaId !== null) await deleteIfExists(`/media/${mediaId}`);
   }
 
   /** A retry reuses the prepared file, since compressing a video takes up to a minute. */

@@ -25,6 +25,10 @@ export function isReady(item: MediaItem): boolean {
   return item.status === 'ready';
 }
 
+export function isFailed(item: MediaItem): boolean {
+  return item.status === 'failed';
+}
+
 export function isInProgress(item: MediaItem): boolean {
   return item.status === 'preparing' || item.status === 'uploading';
 }

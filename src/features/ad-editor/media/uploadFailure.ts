@@ -1,4 +1,4 @@
-import { ApiError } from '@/api';
+import { type ApiErrorCode, hasErrorCode } from '@/api';
 import { getErrorMessage } from '@/i18n/errors';
 
 import type { MediaItem } from './mediaItems';
@@ -15,12 +15,18 @@ export class UploadError extends Error {
   }
 }
 
-/** The server gives these statuses for the file itself, so a retry would be refused again. */
-const FILE_REFUSAL_STATUSES = [413, 422];
+/** These errors concern the file itself, so a retry would get the same one. */
+const INVALID_FILE_CODES: ApiErrorCode[] = [
+  'image_too_large',
+  'media_damaged',
+  'media_too_large',
+  'media_unsupported',
+  'payload_too_large',
+  'video_too_long',
+];
 
 export function toUploadFailure(error: unknown): UploadFailure {
   if (error instanceof UploadError) return error.failure;
-  const isFileRefused =
-    error instanceof ApiError && FILE_REFUSAL_STATUSES.includes(error.status ?? 0);
-  return { message: getErrorMessage(error), canRetry: !isFileRefused };
+  const isFileInvalid = INVALID_FILE_CODES.some((code) => hasErrorCode(error, code));
+  return { message: getErrorMessage(error), canRetry: !isFileInvalid };
 }

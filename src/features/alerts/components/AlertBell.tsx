@@ -14,7 +14,7 @@ export function AlertBell() {
       variant="card"
       label={inboxStrings.bell(unreadCount)}
       badgeCount={unreadCount}
-      onPress={() => router.push('/alerts')}
+      onPress={() => router.navigate('/alerts')}
     />
   );
 }

@@ -17,7 +17,7 @@ export function AlertsOffNotice() {
       message={notificationSettingsStrings.mainSwitchOff}
       action={{
         label: notificationSettingsStrings.title,
-        onPress: () => router.push('/settings/notifications'),
+        onPress: () => router.navigate('/settings/notifications'),
       }}
     />
   );

@@ -24,6 +24,7 @@ export function QuietHoursGroup({ user }: { user: User }) {
       />
       {isOn && (
         <TimeRow
+          icon="bed-outline"
           label={strings.quietHoursStart}
           sheetTitle={strings.startSheetTitle}
           time={quietHoursStart}
@@ -33,6 +34,7 @@ export function QuietHoursGroup({ user }: { user: User }) {
       )}
       {isOn && (
         <TimeRow
+          icon="sunny-outline"
           label={strings.quietHoursEnd}
           sheetTitle={strings.endSheetTitle}
           time={quietHoursEnd}

@@ -1,23 +1,26 @@
+import chunk from 'lodash/chunk';
 import range from 'lodash/range';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { formatTimeOfDay, notificationSettingsStrings as strings } from '@/i18n/alerts';
-import { ChipGroup, ListRow, type Option, Sheet, Text } from '@/ui';
-
-function createHourOptions(firstHour: number): Option<string>[] {
-  return range(12).map((offset) => ({
-    value: `${String(firstHour + offset).padStart(2, '0')}:00`,
-    label: String(offset || 12),
-  }));
-}
+import { ChipGrid, type GridOption, type IconName, ListRow, Sheet, Text } from '@/ui';
 
 const DAY_PERIODS = [
-  { label: strings.beforeNoon, options: createHourOptions(0) },
-  { label: strings.afterNoon, options: createHourOptions(12) },
+  { label: strings.beforeNoon, firstHour: 0 },
+  { label: strings.afterNoon, firstHour: 12 },
 ];
 
+function createHourRows(firstHour: number, excludedTime: string): GridOption<string>[][] {
+  const options = range(12).map((offset) => {
+    const value = `${String(firstHour + offset).padStart(2, '0')}:00`;
+    return { value, label: String(offset || 12), isDisabled: value === excludedTime };
+  });
+  return chunk(options, 6);
+}
+
 interface TimeRowProps {
+  icon: IconName;
   label: string;
   sheetTitle: string;
   /** "HH:MM". */
@@ -28,7 +31,8 @@ interface TimeRowProps {
 }
 
 /** A row that opens a sheet of the day's whole hours. */
-export function TimeRow({ label, sheetTitle, time, excludedTime, onChange }: TimeRowProps) {
+export function TimeRow(props: TimeRowProps) {
+  const { icon, label, sheetTitle, time, excludedTime, onChange } = props;
   const [isOpen, setIsOpen] = useState(false);
 
   function chooseTime(newTime: string) {
@@ -38,16 +42,21 @@ export function TimeRow({ label, sheetTitle, time, excludedTime, onChange }: Tim
 
   return (
     <>
-      <ListRow label={label} value={formatTimeOfDay(time)} onPress={() => setIsOpen(true)} />
+      <ListRow
+        icon={icon}
+        label={label}
+        value={formatTimeOfDay(time)}
+        onPress={() => setIsOpen(true)}
+      />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={sheetTitle}>
         {DAY_PERIODS.map((period) => (
           <View key={period.label} className="gap-1">
             <Text variant="label" color="secondary">
               {period.label}
             </Text>
-            <ChipGroup
+            <ChipGrid
               label={period.label}
-              options={period.options.filter(({ value }) => value !== excludedTime)}
+              rows={createHourRows(period.firstHour, excludedTime)}
               value={time}
               onChange={chooseTime}
             />

@@ -8,12 +8,12 @@ import type { OwnAdFilter } from '../queries';
 
 type State = OwnAdFilter['state'];
 
-const { stateFilters } = myAdsStrings;
+const { states } = myAdsStrings;
 const STATE_OPTIONS: Option<State>[] = [
-  { value: undefined, label: stateFilters.all },
-  { value: 'active', label: stateFilters.active },
-  { value: 'paused', label: stateFilters.paused },
-  { value: 'draft', label: stateFilters.draft },
+  { value: undefined, label: myAdsStrings.allStates },
+  { value: 'active', label: states.active },
+  { value: 'paused', label: states.paused },
+  { value: 'draft', label: states.draft },
 ];
 
 const ROW_CLASS = 'min-h-[54px] flex-row items-center gap-1 pe-3.5';

@@ -28,6 +28,8 @@ const STATE_TONES: Record<OwnAd['state'], Tone> = {
 };
 
 const COVER_CLASS = 'min-h-[88px] w-[30%] rounded-lg';
+/** A larger count would wrap in the middle of the number. */
+const MAX_COUNT_SCALE = 1.4;
 
 function Summary({ ad }: { ad: OwnAd }) {
   const catalog = useCatalog();
@@ -61,8 +63,10 @@ function Summary({ ad }: { ad: OwnAd }) {
 
 function Counter({ label, count }: { label: string; count: number }) {
   return (
-    <View className="flex-1">
-      <Text variant="heading">{formatNumber(count)}</Text>
+    <View className="flex-1 self-start">
+      <Text variant="heading" maxFontSizeMultiplier={MAX_COUNT_SCALE}>
+        {formatNumber(count)}
+      </Text>
       <Text variant="caption" color="secondary">
         {label}
       </Text>

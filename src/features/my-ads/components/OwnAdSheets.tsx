@@ -10,7 +10,7 @@ import type { OwnAdActions } from '../useOwnAdActions';
 
 export interface OpenSheet {
   ad: OwnAd;
-  /** Null closes the sheet. The ad is kept, so that the title stays while it slides away. */
+  /** Null closes the sheet. The ad is kept, so that the title stays during the closing animation. */
   name: 'menu' | 'delete' | null;
 }
 

@@ -6,12 +6,11 @@ import { CarPicker, useCatalog } from '@/features/catalog';
 import { catalogStrings } from '@/i18n/catalog';
 import { commonStrings } from '@/i18n/common';
 import { searchEditorStrings } from '@/i18n/searches';
-import { SelectField } from '@/ui';
+import { FormNumberField, SelectField } from '@/ui';
 
 import type { SearchFormValues } from '../searchForm';
 import { formatCarChoice } from '../summary';
 import { LocationsField } from './LocationsField';
-import { SearchNumberField } from './SearchNumberField';
 
 export function CarSearchFields() {
   const catalog = useCatalog();
@@ -29,26 +28,26 @@ export function CarSearchFields() {
         onPress={() => setIsPickerOpen(true)}
       />
       <View className="flex-row gap-3">
-        <SearchNumberField
+        <FormNumberField<SearchFormValues>
           name="yearMin"
           label={searchEditorStrings.yearMin}
           placeholder={searchEditorStrings.anyYear}
           className="flex-1"
         />
-        <SearchNumberField
+        <FormNumberField<SearchFormValues>
           name="yearMax"
           label={searchEditorStrings.yearMax}
           placeholder={searchEditorStrings.anyYear}
           className="flex-1"
         />
       </View>
-      <SearchNumberField
+      <FormNumberField<SearchFormValues>
         name="maxPrice"
         label={searchEditorStrings.maxPrice}
         placeholder={searchEditorStrings.noLimit}
         unit={commonStrings.dinar}
       />
-      <SearchNumberField
+      <FormNumberField<SearchFormValues>
         name="maxMileageKm"
         label={searchEditorStrings.maxMileage}
         placeholder={searchEditorStrings.noLimit}

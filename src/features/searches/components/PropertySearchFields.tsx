@@ -1,18 +1,18 @@
+import chunk from 'lodash/chunk';
 import { useController } from 'react-hook-form';
 
 import { PROPERTY_TYPE_OPTIONS, ROOM_OPTIONS } from '@/features/catalog';
 import { catalogStrings } from '@/i18n/catalog';
 import { commonStrings } from '@/i18n/common';
 import { searchEditorStrings } from '@/i18n/searches';
-import { ChipGroup, Field, type Option } from '@/ui';
+import { ChipGrid, ChipGroup, Field, FormNumberField, type GridOption } from '@/ui';
 
 import type { SearchFormValues } from '../searchForm';
 import { LocationsField } from './LocationsField';
-import { SearchNumberField } from './SearchNumberField';
 
-const ROOM_CHOICES: Option<number | null>[] = [
-  { value: null, label: searchEditorStrings.anyRooms },
-  ...ROOM_OPTIONS,
+const ROOM_ROWS: GridOption<number | null>[][] = [
+  [{ value: null, label: searchEditorStrings.anyRooms }, ...ROOM_OPTIONS.slice(0, 1)],
+  ...chunk(ROOM_OPTIONS.slice(1), 5),
 ];
 
 export function PropertySearchFields() {
@@ -31,16 +31,16 @@ export function PropertySearchFields() {
         />
       </Field>
       <LocationsField placeholder={searchEditorStrings.chooseLocations} />
-      <SearchNumberField
+      <FormNumberField<SearchFormValues>
         name="maxRent"
         label={searchEditorStrings.maxRent}
         placeholder={searchEditorStrings.noLimit}
         unit={commonStrings.dinar}
       />
       <Field label={fields.rooms}>
-        <ChipGroup
+        <ChipGrid
           label={fields.rooms}
-          options={ROOM_CHOICES}
+          rows={ROOM_ROWS}
           value={rooms.field.value}
           onChange={rooms.field.onChange}
         />

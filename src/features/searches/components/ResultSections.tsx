@@ -32,10 +32,12 @@ function createSectionOption(section: Section, count: number | undefined): Optio
 /** The two sections are pinned tabs, so that each is one tap away however long the other is. */
 export function ResultSections({ search }: { search: SavedSearch }) {
   const catalog = useCatalog();
-  const { counts, matches, nearMatches, isNewAd } = useSearchResults(search);
+  const { counts, areCountsFresh, matches, nearMatches, newAdIds } = useSearchResults(search);
   const [chosenSection, setChosenSection] = useState<Section | null>(null);
   const hasOnlyNearMatches = counts?.matchCount === 0 && counts.nearMatchCount > 0;
   const section = chosenSection ?? (hasOnlyNearMatches ? 'nearMatches' : 'matches');
+  // After the first response, a live update must not replace the list that the user is reading.
+  if (chosenSection === null && areCountsFresh) setChosenSection(section);
   const editAction = {
     label: mySearchesStrings.edit,
     onPress: () => openSavedSearchEditor(search.id),
@@ -61,9 +63,10 @@ export function ResultSections({ search }: { search: SavedSearch }) {
       {section === 'matches' && (
         <PagedList
           pagedQuery={matches}
+          extraData={newAdIds}
           keyExtractor={(ad) => ad.id}
           renderItem={({ item: ad }) =>
-            isNewAd(ad) ? (
+            newAdIds.includes(ad.id) ? (
               <AdCard ad={ad} badge={newBadge} badgeLabel={resultsStrings.newAd} />
             ) : (
               <AdCard ad={ad} />

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { type FieldErrors, FormProvider, useForm, useWatch } from 'react-hook-form';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
@@ -40,12 +40,14 @@ export function SearchForm(props: SearchFormProps) {
   const { initialCriteria, submitLabel, isSaving, isSaved, onSubmit } = props;
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const fieldsOffsetRef = useRef(0);
+  const [sentence, setSentence] = useState('');
   const form = useForm({
     defaultValues: toFormValues(initialCriteria),
     resolver: zodResolver(searchFormSchema),
     mode: 'onTouched',
   });
   const category = useWatch({ control: form.control, name: 'category' });
+  const hasChanges = form.formState.isDirty || sentence.trim() !== '';
 
   // Some rules span several fields, so a change to one field can correct the error of another.
   useEffect(
@@ -85,6 +87,8 @@ export function SearchForm(props: SearchFormProps) {
       >
         <SentenceField
           category={category}
+          text={sentence}
+          onChangeText={setSentence}
           onParsed={(criteria) => form.reset(toFormValues(criteria), { keepDefaultValues: true })}
         />
         <SegmentedControl
@@ -100,7 +104,7 @@ export function SearchForm(props: SearchFormProps) {
           {category === 'car' ? <CarSearchFields /> : <PropertySearchFields />}
         </Card>
       </ScrollContent>
-      <DiscardGuard hasUnsavedChanges={form.formState.isDirty && !isSaved} />
+      <DiscardGuard hasUnsavedChanges={hasChanges && !isSaved} />
     </FormProvider>
   );
 }

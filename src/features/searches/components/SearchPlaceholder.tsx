@@ -23,8 +23,9 @@ function PlaceholderContent() {
       />
     );
   }
-  if (!query.data || query.isFetching)
+  if (!query.data || query.isFetching) {
     return <QueryPlaceholder query={query} skeleton={skeleton} />;
+  }
   return (
     <EmptyState
       illustration="unavailable"
@@ -35,7 +36,7 @@ function PlaceholderContent() {
   );
 }
 
-/** The body of a screen whose search is not at hand: guest, loading, offline, error or deleted. */
+/** The body of a screen whose search is unavailable: guest, loading, offline, error or deleted. */
 export function SearchPlaceholder() {
   return (
     <ScrollContent>

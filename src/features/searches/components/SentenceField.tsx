@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { limits, type Schemas } from '@/api';
@@ -42,12 +41,13 @@ function ParseNotice({ sentence, category }: { sentence: ParsedSentence; categor
 
 interface SentenceFieldProps {
   category: Category;
+  text: string;
+  onChangeText: (text: string) => void;
   onParsed: (criteria: SearchCriteria) => void;
 }
 
-/** "Say it once": reads a sentence into criteria, for the user to confirm in the form. */
-export function SentenceField({ category, onParsed }: SentenceFieldProps) {
-  const [text, setText] = useState('');
+/** Parses a sentence into criteria, for the user to confirm in the form. */
+export function SentenceField({ category, text, onChangeText, onParsed }: SentenceFieldProps) {
   const parsing = useParseSentenceMutation();
   const isEmpty = text.trim() === '';
 
@@ -82,7 +82,7 @@ export function SentenceField({ category, onParsed }: SentenceFieldProps) {
         placeholder={sentenceStrings.placeholders[category]}
         value={text}
         onChangeText={(newText) => {
-          setText(newText);
+          onChangeText(newText);
           parsing.reset();
         }}
         maxLength={limits.maxSentenceLength}
