@@ -97,6 +97,7 @@ test('Ad Stats of a new ad with demand', async ({ page, advertiser, createTempor
     await saveKiaSearch(await createTemporaryUser(), 'carens', maxPrice);
   }
   await openApp(page, `/ads/${ad.id}/stats`, advertiser);
+  await page.setViewportSize({ width: 320, height: 568 });
   await page.getByText('أعداد فقط').scrollIntoViewIfNeeded();
   await captureScreen(page, 'ad-stats-demand');
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildAd, buildMedia, priceGuidanceFixture } from '@/testing/adFixtures';
 import { createFakeServices } from '@/testing/fakeServices';
@@ -171,13 +171,14 @@ describe('Publish with a failed upload', () => {
     await pressButton('من الألبوم');
     await screen.findByText('لم يُرفع');
     await pressButton('انشر الإعلان');
-    return { ...app, sheet: within(await screen.findByLabelText('الرفع لم يكتمل')) };
+    await screen.findByText('الرفع لم يكتمل');
+    return app;
   }
 
   test('names the item and publishes nothing', async () => {
-    const { publications, sheet } = await publishWithFailedUpload();
+    const { publications } = await publishWithFailedUpload();
 
-    expect(sheet.getByText(/ما قدرنا نرفع الصورة 2/)).toBeOnTheScreen();
+    expect(screen.getByText(/ما قدرنا نرفع الصورة 2/)).toBeOnTheScreen();
     expect(publications).toEqual([]);
   });
 
@@ -190,9 +191,10 @@ describe('Publish with a failed upload', () => {
   });
 
   test('offers to retry the item', async () => {
-    const { sheet } = await publishWithFailedUpload();
+    await publishWithFailedUpload();
 
-    fireEvent.press(sheet.getByRole('button', { name: 'أعد الرفع' }));
+    // The form has a button with the same text, which is not its label.
+    fireEvent.press(screen.getByLabelText('أعد الرفع'));
 
     expect(await screen.findByLabelText('الصورة 2، تم الرفع')).toBeOnTheScreen();
   });

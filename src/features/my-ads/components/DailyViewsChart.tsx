@@ -10,7 +10,12 @@ const MAX_BAR_HEIGHT = 88;
 /** A day without views keeps a visible baseline. */
 const MIN_BAR_HEIGHT = 4;
 /** Seven captions share the width, so they shrink to fit instead of wrapping. */
-const CAPTION_PROPS = { align: 'center', numberOfLines: 1, adjustsFontSizeToFit: true } as const;
+const CAPTION_PROPS = {
+  align: 'center',
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: 1.2,
+} as const;
 
 /** `day` is a Kuwait calendar date, which Date parses as midnight in UTC. */
 function getWeekdayName(day: string): string {

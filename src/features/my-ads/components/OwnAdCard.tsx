@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { AdCover, AdPrice, formatAdSummary, formatAdTitle, useOpenAd } from '@/features/ads';
 import { useCatalog } from '@/features/catalog';
-import { formatNumber, isolateText } from '@/i18n/format';
+import { isolateText } from '@/i18n/format';
 import { myAdsStrings } from '@/i18n/myAds';
 import {
   Badge,
@@ -18,6 +18,7 @@ import {
 
 import { openAdEditor, openAdStats } from '../navigation';
 import type { OwnAd } from '../queries';
+import { CountText } from './CountText';
 import { AvailabilityQuestion, OwnAdButtons, type OwnAdControlsProps } from './OwnAdControls';
 
 const STATE_TONES: Record<OwnAd['state'], Tone> = {
@@ -28,8 +29,6 @@ const STATE_TONES: Record<OwnAd['state'], Tone> = {
 };
 
 const COVER_CLASS = 'min-h-[88px] w-[30%] rounded-lg';
-/** A larger count would wrap in the middle of the number. */
-const MAX_COUNT_SCALE = 1.4;
 
 function Summary({ ad }: { ad: OwnAd }) {
   const catalog = useCatalog();
@@ -64,9 +63,7 @@ function Summary({ ad }: { ad: OwnAd }) {
 function Counter({ label, count }: { label: string; count: number }) {
   return (
     <View className="flex-1 self-start">
-      <Text variant="heading" maxFontSizeMultiplier={MAX_COUNT_SCALE}>
-        {formatNumber(count)}
-      </Text>
+      <CountText count={count} variant="heading" />
       <Text variant="caption" color="secondary">
         {label}
       </Text>

@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 
-import { formatNumber } from '@/i18n/format';
 import { adStatsStrings } from '@/i18n/myAds';
 import { Card, Icon, type IconName, Text } from '@/ui';
+
+import { CountText } from './CountText';
 
 /** Makes a tile one element for screen readers, read as its label and its count. */
 function getGroupProps(label: string, count: number) {
@@ -26,9 +27,7 @@ export function DemandTile({ searchCount }: { searchCount: number }) {
           {adStatsStrings.matchingSearchesDetail}
         </Text>
       </View>
-      <Text variant="display" color="white">
-        {formatNumber(searchCount)}
-      </Text>
+      <CountText count={searchCount} variant="display" color="white" />
     </View>
   );
 }
@@ -43,7 +42,7 @@ export function CountTile({ icon, label, count }: CountTileProps) {
   return (
     <Card {...getGroupProps(label, count)} className="flex-1 px-4 py-3">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text variant="display">{formatNumber(count)}</Text>
+        <CountText count={count} variant="display" />
         <Icon name={icon} size={22} color="accent" />
       </View>
       <Text variant="detail" color="secondary">
