@@ -1,11 +1,18 @@
 from pathlib import Path
+from typing import Any
 
-from pydantic import SecretStr
+from pydantic import Field, SecretStr
+from sqlalchemy import make_url
 
 from bashirni.core.settings import Settings
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
 LIFTED_QUOTA = 1_000_000
+
+
+def build_default_media_directory(values: dict[str, Any]) -> Path:
+    """Storage keys are ad ids, so databases that shared a directory would delete each other's."""
+    return SERVER_DIRECTORY / ".dev-media" / str(make_url(values["database_url"]).database)
 
 
 class DevelopmentSettings(Settings):
@@ -14,7 +21,7 @@ class DevelopmentSettings(Settings):
     database_url: str = "postgresql://localhost:5432/bashirni"
     broker_url: str = "memory://localhost"
     secret_key: SecretStr = SecretStr("development-key-that-protects-no-real-data")
-    media_directory: Path = SERVER_DIRECTORY / ".dev-media"
+    media_directory: Path = Field(default_factory=build_default_media_directory)
     support_email: str = "support@bashirni.example"
     database_pool_size: int = 20
     log_level: str = "WARNING"

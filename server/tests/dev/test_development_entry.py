@@ -59,6 +59,13 @@ def test_only_a_local_preview_may_read_responses(development_client, origin, is_
     assert ("Access-Control-Allow-Origin" in response.headers) == is_allowed
 
 
+def test_each_database_has_its_own_media_directory(monkeypatch):
+    monkeypatch.delenv("MEDIA_DIRECTORY", raising=False)
+    urls = ["postgresql://localhost/first", "postgresql://localhost/second"]
+
+    assert len({DevelopmentSettings(database_url=url).media_directory for url in urls}) == 2
+
+
 def test_unreachable_database_gives_one_line_without_the_password(closed_port):
     database_url = f"postgresql://user:private@127.0.0.1:{closed_port}/bashirni"
 
