@@ -1,9 +1,9 @@
-"""Loading of ads. Any number takes two queries: the ads with their owners, and their media."""
+"""Loading of ads. One query loads any number of ads with their owners and media."""
 
 from typing import Any
 
 from sqlalchemy import ColumnElement, Select, and_, or_, select
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy.orm import joinedload
 
 from bashirni.ads.models import Ad, AdState
 from bashirni.ads.visibility import build_visibility_condition
@@ -11,12 +11,11 @@ from bashirni.core.database import db
 from bashirni.core.errors import NotFoundError
 from bashirni.core.pagination import Page, fetch_page
 
-AD_LOAD_OPTIONS = (joinedload(Ad.owner), selectinload(Ad.media))
-
 
 def select_ads() -> Select[Ad]:
-    """Select ads together with everything that `AdSchema` renders."""
-    return select(Ad).options(*AD_LOAD_OPTIONS)
+    """Select ads with everything that `AdSchema` renders. Call `unique()` on the result."""
+    # SQLAlchemy applies a LIMIT in a subquery, so only the ads of the page are joined.
+    return select(Ad).options(joinedload(Ad.owner), joinedload(Ad.media))
 
 
 def fetch_ad_page(statement: Select[*tuple[Any, ...]], cursor: str | None) -> Page[Any]:
@@ -31,10 +30,7 @@ def get_visible_ad(ad_id: int, viewer_id: int | None) -> Ad:
 
 def get_readable_ad(ad_id: int, viewer_id: int | None) -> Ad:
     """Like `get_visible_ad`, but the owner also gets a draft or a paused ad."""
-    is_readable = build_visibility_condition(viewer_id)
-    if viewer_id is not None:
-        is_readable = or_(is_readable, build_ownership_condition(viewer_id))
-    return fetch_ad(select(Ad).where(is_readable), ad_id)
+    return fetch_ad(select_ads().where(build_readability_condition(viewer_id)), ad_id)
 
 
 def get_own_ad(ad_id: int, owner_id: int) -> Ad:
@@ -52,6 +48,11 @@ def select_ads_for_update() -> Select[Ad]:
     return select(Ad).with_for_update(key_share=True).execution_options(populate_existing=True)
 
 
+def build_readability_condition(viewer_id: int | None) -> ColumnElement[bool]:
+    is_visible = build_visibility_condition(viewer_id)
+    return is_visible if viewer_id is None else is_visible | build_ownership_condition(viewer_id)
+
+
 def build_ownership_condition(owner_id: int) -> ColumnElement[bool]:
     return and_(Ad.owner_id == owner_id, Ad.state != AdState.REMOVED)
 
@@ -63,7 +64,7 @@ def build_my_ads_condition(owner_id: int) -> ColumnElement[bool]:
 
 
 def fetch_ad(statement: Select[Ad], ad_id: int) -> Ad:
-    ad = db.session.scalar(statement.where(Ad.id == ad_id))
+    ad = db.session.scalars(statement.where(Ad.id == ad_id)).unique().one_or_none()
     if ad is None:
         raise NotFoundError("ad", ad_id)
     return ad

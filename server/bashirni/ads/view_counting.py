@@ -1,11 +1,11 @@
 """Views of an ad: one per viewer per Kuwait calendar day, and none for the owner."""
 
-from sqlalchemy import delete, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from bashirni.ads.activity_models import AdView
 from bashirni.ads.models import Ad
-from bashirni.ads.queries import get_readable_ad
+from bashirni.ads.queries import build_readability_condition, fetch_ad
 from bashirni.core.clock import get_kuwait_date
 from bashirni.core.database import db
 from bashirni.core.hashing import compute_keyed_hash
@@ -16,7 +16,7 @@ def record_view(ad_id: int, viewer_id: int | None, device_id: str | None) -> Non
 
     A guest without a `device_id` cannot be distinguished from other guests, and is not counted.
     """
-    ad = get_readable_ad(ad_id, viewer_id)
+    ad = fetch_ad(select(Ad).where(build_readability_condition(viewer_id)), ad_id)
     device_key = f"device:{compute_keyed_hash('device', device_id)}" if device_id else None
     count_change = 0
     if viewer_id is None and device_key:

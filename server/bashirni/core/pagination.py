@@ -38,11 +38,12 @@ def fetch_page(
     """
     if cursor:
         statement = statement.where(build_cursor_condition(sort_columns, cursor, "cursor"))
-    rows = db.session.execute(
+    statement = (
         statement.add_columns(*sort_columns)
         .order_by(*(column.desc() for column in sort_columns))
         .limit(PAGE_SIZE + 1)
-    ).all()
+    )
+    rows = db.session.execute(statement).unique().all()
     key_length = len(sort_columns)
     selections = [row[:-key_length] for row in rows[:PAGE_SIZE]]
     has_next_page = len(rows) > PAGE_SIZE

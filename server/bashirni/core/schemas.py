@@ -37,10 +37,6 @@ class ResponseSchema(CamelCaseSchema):
         super().on_bind_field(field_name, field_obj)
         field_obj.required = True
 
-    def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
-        # The default also resolves dotted paths, and a page of ads reads over 1,000 attributes.
-        return obj[attr] if isinstance(obj, dict) else getattr(obj, attr)
-
 
 class PageQuerySchema(RequestSchema):
     cursor = Text(MAX_CURSOR_LENGTH)

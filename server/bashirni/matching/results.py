@@ -52,7 +52,8 @@ def fetch_results(
     # An ad that was deleted or changed section since its id was selected is left out.
     matches_by_id, near_matches_by_id = {}, {}
     parameters["ad_ids"] = match_ids.items + near_ids.items
-    for ad, missed_field, missed_by in db.session.execute(SELECT_ADS_WITH_MISSES, parameters):
+    rows = db.session.execute(SELECT_ADS_WITH_MISSES, parameters).unique()
+    for ad, missed_field, missed_by in rows:
         if missed_field:
             near_matches_by_id[ad.id] = NearMatch(ad, MissedField(missed_field), missed_by)
         else:

@@ -111,6 +111,15 @@ def test_ad_published_between_two_pages_repeats_and_skips_no_row(client):
     assert second_page["nextCursor"] is None
 
 
+def test_page_holds_20_ads_with_all_their_media_in_order(client):
+    ads = [create_property_ad(photo_count=3) for _ in range(21)]
+    expected_ids = [[str(item.id) for item in ad.media] for ad in reversed(ads[1:])]
+
+    items = client.get("/ads").json["items"]
+
+    assert [[item["id"] for item in ad["media"]] for ad in items] == expected_ids
+
+
 def test_query_count_does_not_grow_with_the_page(client):
     create_property_ad()
     initial_query_count = count_statements(lambda: client.get("/ads?category=property"))
