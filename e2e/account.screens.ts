@@ -1,24 +1,19 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import {
   CAR,
-  publishAd,
   createUser,
   DEMO_SEEKER_PHONE,
   generatePhone,
   getSignInCode,
+  publishAd,
   signIn,
 } from './support/api';
-import { failRequests, openApp, setOffline, stallRequests } from './support/app';
-import { captureScreen } from './support/capture';
-import { submitPhone } from './support/signIn';
+import { failRequests, getButton, openApp, setOffline, stallRequests } from './support/app';
+import { captureScreen, captureWhenVisible } from './support/capture';
+import { enterWrongCodes, getCodeField, submitPhone } from './support/signIn';
 
 const LONGEST_NAME = 'معرض عبدالرحمن العبدالجليل لبيع السيارات';
-
-async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 test('sign-in', async ({ page }) => {
   const phone = generatePhone();
@@ -27,26 +22,23 @@ test('sign-in', async ({ page }) => {
   await submitPhone(page, '22123456');
   await captureWhenVisible(page, /ليس رقم موبايل/, 'sign-in-phone-error');
   await submitPhone(page, phone);
-  await page.getByRole('textbox', { name: 'رمز التحقق' }).fill('123');
+  await getCodeField(page).fill('123');
   await captureScreen(page, 'sign-in-code');
-  await page.getByRole('textbox', { name: 'رمز التحقق' }).fill(await getSignInCode(phone));
+  await getCodeField(page).fill(await getSignInCode(phone));
   await captureWhenVisible(page, 'عرّفنا بنفسك', 'sign-in-profile');
 });
 
 test('sign-in refusals', async ({ page }) => {
+  const phone = generatePhone();
   await openApp(page, '/sign-in');
-  await submitPhone(page, generatePhone());
-  const codeField = page.getByRole('textbox', { name: 'رمز التحقق' });
-  await codeField.fill('000000');
+  await submitPhone(page, phone);
+  await enterWrongCodes(page, phone, 1);
   await captureWhenVisible(page, /الرمز غير صحيح/, 'sign-in-wrong-code');
-  for (const code of ['000001', '000002', '000003', '000004']) {
-    await codeField.fill(code);
-    await expect(codeField).toHaveValue('');
-  }
+  await enterWrongCodes(page, phone, 4);
   await captureWhenVisible(page, /محاولات كثيرة/, 'sign-in-lockout');
-  await page.getByRole('button', { name: 'تغيير الرقم' }).click();
+  await getButton(page, 'تغيير الرقم').click();
   await setOffline(page, true);
-  await page.getByRole('button', { name: 'أرسل الرمز' }).click();
+  await getButton(page, 'أرسل الرمز').click();
   await captureWhenVisible(page, /تأكد من الإنترنت/, 'sign-in-offline');
 });
 
@@ -60,7 +52,7 @@ test('account of a guest', async ({ page }) => {
 test('account', async ({ page }) => {
   await openApp(page, '/account', await signIn(DEMO_SEEKER_PHONE));
   await captureWhenVisible(page, 'تنبيهات الطلبات', 'account');
-  await page.getByRole('button', { name: 'تسجيل الخروج' }).click();
+  await getButton(page, 'تسجيل الخروج').click();
   await captureWhenVisible(page, 'تسجّل الخروج؟', 'account-sign-out');
   await page.goto('/settings/profile');
   await captureWhenVisible(page, 'نوع الحساب', 'account-profile');
@@ -97,6 +89,12 @@ test('blocked advertisers', async ({ page }) => {
   }
   await openApp(page, '/settings/blocked', user);
   await captureWhenVisible(page, 'إلغاء الحظر', 'blocked');
+});
+
+test('blocked advertisers error', async ({ page }) => {
+  await failRequests(page, '/me/blocks');
+  await openApp(page, '/settings/blocked', await createUser());
+  await captureWhenVisible(page, 'تعذّر التحميل', 'blocked-error');
 });
 
 test('no blocked advertisers', async ({ page }) => {

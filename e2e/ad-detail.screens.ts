@@ -1,9 +1,9 @@
 import { expect, type Page, test } from '@playwright/test';
 
 import { createUser, publishAd } from './support/api';
-import { failRequests, openApp, stallRequests } from './support/app';
-import { captureScreen } from './support/capture';
-import { findDemoAd, getButton, isVideoFirst, NISSAN_PATROL } from './support/marketplace';
+import { failRequests, getButton, openApp, setOffline, stallRequests } from './support/app';
+import { captureScreen, captureWhenVisible } from './support/capture';
+import { findDemoAd, isVideoFirst, NISSAN_PATROL } from './support/marketplace';
 
 async function scrollToEnd(page: Page): Promise<void> {
   await page.getByTestId('ad-detail').evaluate((element) => {
@@ -17,8 +17,7 @@ test('property ad', async ({ page }) => {
     ({ areaId, rooms, media }) => areaId === 'salmiya' && rooms === 2 && media.length > 2,
   );
   await openApp(page, `/ads/${ad.id}`);
-  await expect(page.getByText('مقارنة بالسوق')).toBeVisible();
-  await captureScreen(page, 'ad-detail');
+  await captureWhenVisible(page, 'مقارنة بالسوق', 'ad-detail');
 
   await getButton(page, 'كبّر الصورة 1').click();
   await expect(getButton(page, 'اعرض الصورة 2')).toBeVisible();
@@ -34,6 +33,9 @@ test('car ad with a video', async ({ page }) => {
   await openApp(page, `/ads/${ad.id}`);
   await expect(getButton(page, 'شغّل الفيديو')).toBeVisible();
   await captureScreen(page, 'ad-detail-video');
+
+  await setOffline(page, true);
+  await captureWhenVisible(page, 'لا يوجد اتصال', 'ad-detail-offline');
 });
 
 test('longest text', async ({ page }) => {
@@ -79,6 +81,5 @@ test('ad error', async ({ page }) => {
 
 test('unavailable ad', async ({ page }) => {
   await openApp(page, '/ads/1');
-  await expect(page.getByText('هذا الإعلان لم يعد متاحاً')).toBeVisible();
-  await captureScreen(page, 'ad-detail-unavailable');
+  await captureWhenVisible(page, 'هذا الإعلان لم يعد متاحاً', 'ad-detail-unavailable');
 });

@@ -2,8 +2,8 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { API_URL } from './support/addresses';
 import { createUser, generatePhone, publishAd } from './support/api';
-import { openApp } from './support/app';
-import { getButton, getVisibleCards, JAHRA_APARTMENT, NISSAN_PATROL } from './support/marketplace';
+import { getButton, openApp } from './support/app';
+import { getVisibleCards, JAHRA_APARTMENT, NISSAN_PATROL } from './support/marketplace';
 import { signUp } from './support/signIn';
 
 /** Replaces the preview's new tab, so that no test contacts WhatsApp. Returns the opened URLs. */
@@ -90,16 +90,37 @@ test('acceptance check 11: no ad response that another user receives has a phone
   }
 });
 
-test('opening a share link shows the ad and counts a view', async ({ page }) => {
-  const owner = await createUser();
-  const ad = await publishAd(owner, NISSAN_PATROL);
+test('a share link opens the ad', async ({ page }) => {
+  const ad = await publishAd(await createUser(), NISSAN_PATROL);
 
   await openApp(page, new URL(ad.shareUrl).pathname);
 
   await expect(page.getByRole('heading', { name: 'نيسان باترول 2021' })).toBeVisible();
+});
+
+test('opening an ad records a view', async ({ page }) => {
+  const owner = await createUser();
+  const ad = await publishAd(owner, NISSAN_PATROL);
+
+  await openApp(page, `/ads/${ad.id}`);
+
   await expect
     .poll(async () => (await owner.api.get(`/ads/${ad.id}/stats`)).data.viewCount)
     .toBe(1);
+});
+
+test('a double tap on a card opens one screen', async ({ page }) => {
+  await openApp(page, '/');
+
+  await getVisibleCards(page)
+    .first()
+    .evaluate((card: HTMLElement) => {
+      card.click();
+      card.click();
+    });
+  await getButton(page, 'رجوع').click();
+
+  await expect(page).toHaveURL('/');
 });
 
 test('an ad that was paused after it was listed is no longer available', async ({ page }) => {

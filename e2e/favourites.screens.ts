@@ -1,9 +1,9 @@
 import { expect, test } from '@playwright/test';
 
 import { createUser, publishAd } from './support/api';
-import { openApp, stallRequests } from './support/app';
-import { captureScreen } from './support/capture';
-import { findDemoAd, getButton, JAHRA_APARTMENT, NISSAN_PATROL } from './support/marketplace';
+import { failRequests, getButton, openApp, stallRequests } from './support/app';
+import { captureScreen, captureWhenVisible } from './support/capture';
+import { findDemoAd, JAHRA_APARTMENT, NISSAN_PATROL } from './support/marketplace';
 
 test('favourites', async ({ page }) => {
   const [seeker, owner] = await Promise.all([createUser(), createUser()]);
@@ -21,8 +21,7 @@ test('favourites', async ({ page }) => {
 
 test('favourites empty', async ({ page }) => {
   await openApp(page, '/favourites', await createUser());
-  await expect(page.getByText('مفضلتك فارغة')).toBeVisible();
-  await captureScreen(page, 'favourites-empty');
+  await captureWhenVisible(page, 'مفضلتك فارغة', 'favourites-empty');
 });
 
 test('favourites loading', async ({ page }) => {
@@ -30,6 +29,12 @@ test('favourites loading', async ({ page }) => {
   await openApp(page, '/favourites', await createUser());
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'favourites-loading');
+});
+
+test('favourites error', async ({ page }) => {
+  await failRequests(page, '/me/favourites');
+  await openApp(page, '/favourites', await createUser());
+  await captureWhenVisible(page, 'تعذّر التحميل', 'favourites-error');
 });
 
 test('favourites as a guest', async ({ page }) => {

@@ -1,8 +1,8 @@
 import { expect, type Locator, type Page, test } from '@playwright/test';
 
 import { createUser, PHOTO_PATH, publishAd } from './support/api';
-import { openApp } from './support/app';
-import { findDemoAd, getButton, isVideoFirst, NISSAN_PATROL } from './support/marketplace';
+import { getButton, openApp } from './support/app';
+import { findDemoAd, isVideoFirst, NISSAN_PATROL } from './support/marketplace';
 import { dragFingers, swipeScreen } from './support/touch';
 
 const HERO_CENTER_Y = 160;

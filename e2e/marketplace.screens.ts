@@ -1,8 +1,14 @@
 import { expect, test } from '@playwright/test';
 
-import { failRequests, openApp, setOffline, stallRequests } from './support/app';
-import { captureScreen } from './support/capture';
-import { findDemoAd, getButton, getVisibleCards, showOnlyDemoAds } from './support/marketplace';
+import { API_URL } from './support/addresses';
+import { failRequests, getButton, openApp, setOffline, stallRequests } from './support/app';
+import { captureScreen, captureWhenVisible } from './support/capture';
+import {
+  findDemoAd,
+  getVisibleCards,
+  showOnlyDemoAds,
+  typePriceRange,
+} from './support/marketplace';
 
 test('marketplace', async ({ page }) => {
   await showOnlyDemoAds(page);
@@ -23,15 +29,42 @@ test('marketplace filters', async ({ page }) => {
   await captureScreen(page, 'marketplace-rooms-filter');
 
   await page.getByRole('radio', { name: '9', exact: true }).click();
-  await getButton(page, 'السعر').click();
-  await page.getByLabel('أقل سعر').fill('500');
-  await page.getByLabel('أعلى سعر').fill('300');
-  await expect(page.getByText('أقل سعر أكبر من أعلى سعر')).toBeVisible();
-  await captureScreen(page, 'marketplace-price-filter');
+  await typePriceRange(page, '500', '300');
+  await captureWhenVisible(page, 'أقل سعر أكبر من أعلى سعر', 'marketplace-price-filter');
 
   await getButton(page, 'حتى 250 د.ك').click();
   await expect(getButton(page, 'امسح الفلاتر')).toBeVisible();
   await captureScreen(page, 'marketplace-empty');
+});
+
+test('location picker', async ({ page }) => {
+  await openApp(page, '/');
+  await getButton(page, 'المنطقة').click();
+  await captureWhenVisible(page, 'كل المناطق', 'location-picker');
+
+  await page.getByRole('textbox', { name: 'ابحث عن منطقة' }).fill('دبي');
+  await captureWhenVisible(page, 'ما لقينا هذا الاسم', 'location-picker-empty');
+});
+
+test('car picker', async ({ page }) => {
+  await openApp(page, '/');
+  await page.getByRole('tab', { name: 'سيارات' }).click();
+  await getButton(page, 'الماركة').click();
+  await captureWhenVisible(page, 'كل الماركات', 'car-picker');
+
+  await getButton(page, 'مرسيدس').click();
+  await captureWhenVisible(page, 'كل طرازات مرسيدس', 'car-picker-models');
+
+  await page.getByRole('textbox', { name: 'ابحث عن ماركة أو طراز' }).fill('رنج');
+  await captureWhenVisible(page, 'رنج روفر سبورت', 'car-picker-search');
+});
+
+test('rendering error', async ({ page }) => {
+  await page.route(`${API_URL}/ads?*`, async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { items: [null], nextCursor: null } }),
+  );
+  await openApp(page, '/');
+  await captureWhenVisible(page, 'حدث خلل غير متوقع', 'crash');
 });
 
 test('marketplace loading', async ({ page }) => {

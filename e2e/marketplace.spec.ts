@@ -1,10 +1,10 @@
 import { expect, type Page, test } from '@playwright/test';
 
 import { createUser, publishAd } from './support/api';
-import { openApp, setOffline } from './support/app';
+import { getButton, openApp, setOffline } from './support/app';
 import {
+  filterByPrice,
   findDemoAd,
-  getButton,
   getVisibleCards,
   JAHRA_APARTMENT,
   NISSAN_PATROL,
@@ -71,10 +71,7 @@ test('an area and a price typed in Arabic digits narrow the list', async ({ page
   await openApp(page, '/');
 
   await filterByOyoun(page);
-  await getButton(page, 'السعر').click();
-  await page.getByLabel('أقل سعر').fill('٩١٠');
-  await page.getByLabel('أعلى سعر').fill('٩١٢');
-  await getButton(page, 'اعرض الإعلانات').click();
+  await filterByPrice(page, '٩١٠', '٩١٢');
 
   await expect(getVisibleCards(page).first()).toContainText(/911 د.ك.*شقة في العيون/);
   await expect(getVisibleCards(page).filter({ hasNotText: '911' })).toHaveCount(0);
@@ -95,6 +92,17 @@ test('"all models" lists every model of a make', async ({ page }) => {
 
   await expect(getVisibleCards(page).nth(0)).toContainText('هوندا بايلوت');
   await expect(getVisibleCards(page).nth(1)).toContainText('هوندا سيفيك');
+});
+
+test('the car picker finds a model after an alias of its make', async ({ page }) => {
+  await openApp(page, '/');
+  await page.getByRole('tab', { name: 'سيارات' }).click();
+  await getButton(page, 'الماركة').click();
+
+  await page.getByRole('textbox', { name: 'ابحث عن ماركة أو طراز' }).fill('شفر تاهو');
+  await page.getByRole('checkbox').first().click();
+
+  await expect(getButton(page, 'الماركة: شفروليه تاهو')).toBeVisible();
 });
 
 test('"Alert me" opens the Search Editor with the filters', async ({ page }) => {

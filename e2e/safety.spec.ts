@@ -1,12 +1,9 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
-import { CAR, createUser, publishAd } from './support/api';
-import { openApp } from './support/app';
-
-async function chooseSafetyAction(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name: 'إبلاغ أو حظر' }).click();
-  await page.getByRole('button', { name }).click();
-}
+import { CAR, createUser, generatePhone, publishAd } from './support/api';
+import { getButton, openApp } from './support/app';
+import { chooseSafetyAction } from './support/safety';
+import { signUp } from './support/signIn';
 
 test('an ad is reported with a reason', async ({ page }) => {
   const ad = await publishAd(await createUser(), CAR);
@@ -14,7 +11,7 @@ test('an ad is reported with a reason', async ({ page }) => {
 
   await chooseSafetyAction(page, 'إبلاغ عن الإعلان');
   await page.getByRole('radio', { name: 'لم يعد متاحاً' }).click();
-  await page.getByRole('button', { name: 'أرسل البلاغ' }).click();
+  await getButton(page, 'أرسل البلاغ').click();
 
   await expect(page.getByText(/وصلنا بلاغك/)).toBeVisible();
 });
@@ -24,7 +21,7 @@ test("a blocked advertiser's ad is no longer available to that user", async ({ p
   await openApp(page, `/ads/${ad.id}`, await createUser());
 
   await chooseSafetyAction(page, 'حظر المعلن');
-  await page.getByRole('button', { name: 'احظر', exact: true }).click();
+  await getButton(page, 'احظر').click();
   await expect(page.getByText(/حظرنا المعلن/)).toBeVisible();
 
   await page.goto(`/ads/${ad.id}`);
@@ -37,7 +34,31 @@ test('unblocking empties the list of blocked advertisers', async ({ page }) => {
   await user.api.put(`/me/blocks/${ad.advertiser.id}`);
   await openApp(page, '/settings/blocked', user);
 
-  await page.getByRole('button', { name: 'إلغاء الحظر' }).click();
+  await getButton(page, 'إلغاء الحظر').click();
 
   await expect(page.getByText('ما حظرت أحداً')).toBeVisible();
+});
+
+test('dismissing the report sheet keeps the typed note', async ({ page }) => {
+  const ad = await publishAd(await createUser(), CAR);
+  await openApp(page, `/ads/${ad.id}`, await createUser());
+  const noteField = page.getByRole('textbox', { name: 'تفاصيل تساعدنا' });
+  await chooseSafetyAction(page, 'إبلاغ عن الإعلان');
+  await noteField.fill('الصور لسيارة أخرى');
+
+  await getButton(page.getByRole('dialog', { name: 'إبلاغ عن الإعلان' }), 'إغلاق').click();
+  await expect(noteField).toBeHidden();
+  await chooseSafetyAction(page, 'إبلاغ عن الإعلان');
+
+  await expect(noteField).toHaveValue('الصور لسيارة أخرى');
+});
+
+test('a guest who reports an ad signs in and returns to the report sheet', async ({ page }) => {
+  const ad = await publishAd(await createUser(), CAR);
+  await openApp(page, `/ads/${ad.id}`);
+
+  await chooseSafetyAction(page, 'إبلاغ عن الإعلان');
+  await signUp(page, generatePhone());
+
+  await expect(getButton(page, 'أرسل البلاغ')).toBeInViewport();
 });

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { API_URL } from './addresses';
 import type { TestUser } from './api';
@@ -15,6 +15,10 @@ export async function openApp(page: Page, path: string, user?: TestUser): Promis
     { apiUrl: API_URL, token: user?.token },
   );
   await page.goto(path);
+}
+
+export function getButton(scope: Page | Locator, name: string): Locator {
+  return scope.getByRole('button', { name, exact: true });
 }
 
 /** Leaves the API's requests under `path` unanswered, for a loading state. */

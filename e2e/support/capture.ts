@@ -40,3 +40,13 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await runWithLargeText(page, () => saveScreenshot(page, `${name}.large-text`));
   await expectNoSeriousAccessibilityViolations(page, name);
 }
+
+/** Waits for `text` to be visible, and captures the screen. */
+export async function captureWhenVisible(
+  page: Page,
+  text: string | RegExp,
+  name: string,
+): Promise<void> {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, name);
+}

@@ -4,6 +4,7 @@ import type { Schemas } from '@/api/types';
 
 import { API_URL } from './addresses';
 import { APARTMENT, CAR, guestApi } from './api';
+import { getButton } from './app';
 
 type Ad = Schemas['Ad'];
 
@@ -15,12 +16,19 @@ export const NISSAN_PATROL = {
   modelId: 'nissan-patrol',
 };
 
-export function getButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
-
 export function getVisibleCards(page: Page): Locator {
   return page.getByTestId('ad-card').filter({ visible: true });
+}
+
+export async function typePriceRange(page: Page, min: string, max: string): Promise<void> {
+  await getButton(page, 'السعر').click();
+  await page.getByLabel('أقل سعر').fill(min);
+  await page.getByLabel('أعلى سعر').fill(max);
+}
+
+export async function filterByPrice(page: Page, min: string, max: string): Promise<void> {
+  await typePriceRange(page, min, max);
+  await getButton(page, 'اعرض الإعلانات').click();
 }
 
 /** The seed inserts ads as already published. A test's ad is a draft first. */

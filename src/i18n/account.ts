@@ -8,7 +8,7 @@ export const accountStrings = {
   name: 'الاسم',
   namePlaceholder: 'اسمك أو اسم المعرض',
   nameRequired: 'اكتب الاسم',
-  nameTooLong: (maxLength: number) => `الاسم حتى ${maxLength} حرفاً`,
+  nameTooLong: (maxLength: number) => `اختصر الاسم إلى ${maxLength} حرفاً أو أقل`,
   kind: 'نوع الحساب',
   kinds: { private: 'حساب شخصي', dealership: 'معرض أو مكتب' },
 
@@ -17,7 +17,6 @@ export const accountStrings = {
   alertsSwitchDetail: 'نبشّرك أول ما ينزل إعلان يطابق طلبك',
   notificationSettings: 'إعدادات التنبيهات',
   generalGroup: 'عام',
-  favourites: 'المفضلة',
   appearance: 'المظهر',
   appearances: { system: 'حسب الجهاز', light: 'فاتح', dark: 'داكن' },
   aboutGroup: 'عن بشّرني',
@@ -26,7 +25,7 @@ export const accountStrings = {
   contact: 'تواصل معنا',
   noMailApp: (address: string) => `راسلنا على ${address}`,
   version: (version: string) => `الإصدار ${version}`,
-  promise: 'مجاني دائماً، ولا نبيع بياناتك',
+  privacyStatement: 'مجاني دائماً، ولا نبيع بياناتك',
 
   signOut: 'تسجيل الخروج',
   signOutTitle: 'تسجّل الخروج؟',

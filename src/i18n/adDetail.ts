@@ -11,7 +11,7 @@ export const adDetailStrings = {
   whatsApp: 'واتساب',
   searchSimilar: 'ابحث عن مشابه',
   depositWarning: 'لسلامتك، لا تدفع عربوناً قبل المعاينة.',
-  readyToContact: 'تم تسجيل دخولك. اضغط واتساب لتبدأ المحادثة.',
+  readyToContact: 'سجّلنا دخولك. اضغط واتساب لتبدأ المحادثة.',
 
   stats: 'الإحصاءات',
   ownerNotices: {
@@ -24,9 +24,9 @@ export const adDetailStrings = {
 };
 
 export const galleryStrings = {
-  openPhoto: (number: number) => `كبّر الصورة ${number}`,
-  showPhoto: (number: number) => `اعرض الصورة ${number}`,
-  position: (number: number, count: number) => `${number} من ${count}`,
+  openPhoto: (position: number) => `كبّر الصورة ${position}`,
+  showPhoto: (position: number) => `اعرض الصورة ${position}`,
+  position: (position: number, count: number) => `${position} من ${count}`,
   playVideo: 'شغّل الفيديو',
   pauseVideo: 'أوقف الفيديو',
   expandVideo: 'الفيديو بملء الشاشة',

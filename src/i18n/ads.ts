@@ -6,7 +6,6 @@ export const adStrings = {
   perMonth: 'شهرياً',
   noPrice: 'بدون سعر',
   dealership: { property: 'مكتب عقاري', car: 'معرض سيارات' },
-  video: 'فيديو',
   listSeparator: '، ',
 };
 

@@ -1,5 +1,7 @@
 import { ApiError, type ApiErrorCode, limits, type Schemas } from '@/api';
 
+import { validationStrings } from './validation';
+
 const UNEXPECTED_ERROR = 'حدث خلل عندنا. حاول مرة أخرى بعد قليل.';
 const UPLOAD_INTERRUPTED = 'لم يكتمل الرفع. حاول مرة أخرى.';
 const FILE_TOO_LARGE = 'حجم الملف أكبر من المسموح.';
@@ -7,8 +9,8 @@ const FILE_TOO_LARGE = 'حجم الملف أكبر من المسموح.';
 const errorMessages: Record<ApiErrorCode, string> = {
   account_banned: 'هذا الرقم موقوف لمخالفة شروط الاستخدام.',
   bad_request: UNEXPECTED_ERROR,
-  cannot_block_self: 'لا يمكنك حظر حسابك.',
-  cannot_report_self: 'لا يمكنك الإبلاغ عن حسابك أو إعلانك.',
+  cannot_block_self: 'ما تقدر تحظر حسابك.',
+  cannot_report_self: 'ما تقدر تبلّغ عن حسابك أو إعلانك.',
   code_expired: 'انتهت صلاحية الرمز. اطلب رمزاً جديداً.',
   code_recently_sent: 'أرسلنا لك رمزاً قبل قليل. انتظر وصوله.',
   duplicate_search: 'عندك طلب بنفس المواصفات.',
@@ -40,11 +42,11 @@ const errorMessages: Record<ApiErrorCode, string> = {
   upload_url_invalid: UPLOAD_INTERRUPTED,
   video_limit_reached: 'الإعلان يتسع لفيديو واحد.',
   video_too_long: 'الفيديو أطول من دقيقتين. قصّه ثم أضفه من جديد.',
-  wrong_ad_state: 'تغيّرت حالة الإعلان. حدّث الصفحة وحاول مرة أخرى.',
+  wrong_ad_state: 'تغيّرت حالة الإعلان. افتحه من جديد وحاول مرة أخرى.',
   wrong_code: 'الرمز غير صحيح. تأكد منه وحاول مرة أخرى.',
 };
 
-const INVALID_VALUE = 'هذه القيمة غير صحيحة';
+const INVALID_VALUE = 'تأكد مما كتبته هنا';
 
 export const fieldErrorMessages: Record<Schemas['FieldErrorCode'], string> = {
   contains_phone_number: 'احذف رقم هاتفك. يصلك المهتمون على واتساب ويبقى رقمك مخفياً',
@@ -59,14 +61,14 @@ export const fieldErrorMessages: Record<Schemas['FieldErrorCode'], string> = {
   model_not_of_make: 'هذا الطراز لا يتبع الماركة المختارة',
   not_a_kuwait_number: 'نقبل الأرقام الكويتية فقط',
   not_a_mobile_number: 'هذا ليس رقم موبايل. أرقام الموبايل تبدأ بـ 5 أو 6 أو 9 أو 41',
-  not_editable: 'لا يمكن تغيير هذا الحقل',
+  not_editable: 'ما تقدر تغيّر هذه الخانة',
   out_of_range: 'هذا الرقم خارج الحدود المسموحة',
-  required: 'هذا الحقل مطلوب',
+  required: validationStrings.required,
   too_long: 'النص أطول من المسموح',
   too_many_locations: `اختر حتى ${limits.maxLocationsPerSearch} مناطق أو محافظات`,
   unknown_field: INVALID_VALUE,
   unknown_id: 'هذا الاختيار لم يعد متاحاً. اختر غيره',
-  wrong_category: 'هذا الحقل لا يناسب القسم المختار',
+  wrong_category: 'هذه الخانة لا تناسب القسم المختار',
 };
 
 /** The Arabic message for the server's refusal of the request field `fieldName`, if any. */

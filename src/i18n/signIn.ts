@@ -2,7 +2,7 @@ import { formatDuration, isolateLeftToRight } from './format';
 
 export const signInStrings = {
   phoneTitle: 'حيّاك في بشّرني',
-  phoneSubtitle: 'سجّل برقمك، وقل لنا مرة وحدة شنو تبي.',
+  phoneSubtitle: 'سجّل برقمك، وقل لنا مرة واحدة ما تبحث عنه.',
   phoneLabel: 'رقم الموبايل',
   phoneHint: 'لا يظهر رقمك في التطبيق لأي أحد',
   phonePlaceholder: '5XXX XXXX',

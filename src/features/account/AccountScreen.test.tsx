@@ -2,12 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/testing/fakeServices';
 import { userFixture } from '@/testing/fixtures';
+import { pressButton } from '@/testing/interactions';
 import { mockErrorResponse, mockNetworkFailure, mockResponse } from '@/testing/mockServer';
 import { renderApp, TEST_SESSION_TOKEN } from '@/testing/renderApp';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 test('a guest can open the terms', async () => {
   mockResponse('get', '/app-info', { termsUrl: 'https://bashirni.example/terms' });
@@ -68,7 +65,7 @@ test('signing out without a network keeps the session, whose pushes would contin
   expect(services.sessionTokenStore.getToken()).toBe(TEST_SESSION_TOKEN);
 });
 
-test('a revoked session clears the phone', async () => {
+test('a revoked session removes the token and the drafts', async () => {
   mockErrorResponse('get', '/me', 401, { code: 'unauthenticated' });
   const services = createFakeServices();
   services.storage.drafts.setItem('draft', 'text');

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useCurrentUserQuery, useIsSignedIn } from '@/features/session';
 import { accountStrings } from '@/i18n/account';
+import { favouriteStrings } from '@/i18n/favourites';
 import { safetyStrings } from '@/i18n/safety';
 import { BrandMark, ListGroup, ListRow, Screen, ScrollContent, TabHeader, Text } from '@/ui';
 
@@ -33,7 +34,7 @@ function VersionFooter() {
     <View className="items-center pt-2">
       <BrandMark size={40} />
       <Text variant="caption" color="secondary" align="center">
-        {accountStrings.promise}
+        {accountStrings.privacyStatement}
       </Text>
       <Text variant="caption" color="muted" align="center">
         {accountStrings.version(Constants.expoConfig?.version ?? '')}
@@ -56,15 +57,15 @@ export function AccountScreen() {
           {isSignedIn && (
             <ListRow
               icon="heart-outline"
-              label={accountStrings.favourites}
-              onPress={() => router.push('/favourites')}
+              label={favouriteStrings.title}
+              onPress={() => router.navigate('/favourites')}
             />
           )}
           {isSignedIn && (
             <ListRow
               icon="ban-outline"
               label={safetyStrings.blockedTitle}
-              onPress={() => router.push('/settings/blocked')}
+              onPress={() => router.navigate('/settings/blocked')}
             />
           )}
           <AppearanceRow />
@@ -77,7 +78,7 @@ export function AccountScreen() {
               icon="trash-outline"
               label={accountStrings.deleteAccount}
               isDestructive
-              onPress={() => router.push('/settings/delete-account')}
+              onPress={() => router.navigate('/settings/delete-account')}
             />
           </ListGroup>
         )}

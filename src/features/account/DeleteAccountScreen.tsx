@@ -18,16 +18,15 @@ import {
 
 import { useDeleteAccountMutation } from './queries';
 
-const NOT_AN_ARABIC_LETTER = /[^\u0621-\u063a\u0641-\u064a]/g;
+const NON_ARABIC_LETTERS = /[^\u0621-\u063a\u0641-\u064a]/g;
 
 export function DeleteAccountScreen() {
   const [typedWord, setTypedWord] = useState('');
   const { endSession } = useSession();
-  const deletion = useDeleteAccountMutation();
+  const deleteMutation = useDeleteAccountMutation();
   const toast = useToast();
   // Keyboards add a space after a word, and some users copy the quotation marks.
-  const isConfirmed =
-    typedWord.replace(NOT_AN_ARABIC_LETTER, '') === accountStrings.confirmationWord;
+  const isConfirmed = typedWord.replace(NON_ARABIC_LETTERS, '') === accountStrings.confirmationWord;
 
   function handleDeleted() {
     goToMarketplace();
@@ -44,8 +43,8 @@ export function DeleteAccountScreen() {
             variant="danger"
             label={accountStrings.deleteConfirm}
             isDisabled={!isConfirmed}
-            isLoading={deletion.isPending}
-            onPress={() => deletion.mutateAsync().then(handleDeleted, toast.showError)}
+            isLoading={deleteMutation.isPending}
+            onPress={() => deleteMutation.mutateAsync().then(handleDeleted, toast.showError)}
           />
         }
       >

@@ -5,7 +5,7 @@ import { apiClient, type Schemas } from '@/api';
 export const appInfoQueryOptions = queryOptions({
   queryKey: ['app-info'],
   queryFn: async () => (await apiClient.get<Schemas['AppInfo']>('/app-info')).data,
-  // It is fetched on a tap, which needs an answer at once.
+  // It is fetched on a tap, so offline it fails at once instead of pausing.
   networkMode: 'always',
   retry: false,
 });

@@ -24,7 +24,7 @@ const profileSchema = z.object({
 export type ProfileValues = z.infer<typeof profileSchema>;
 
 export function useProfileForm(user: User) {
-  const userUpdate = useUpdateUserMutation();
+  const updateMutation = useUpdateUserMutation();
   const toast = useToast();
   const form = useForm<ProfileValues>({
     resolver: zodResolver(profileSchema),
@@ -33,7 +33,7 @@ export function useProfileForm(user: User) {
 
   const saveProfile = form.handleSubmit(async (values) => {
     try {
-      await userUpdate.mutateAsync(values);
+      await updateMutation.mutateAsync(values);
     } catch (error) {
       const message = getFieldErrorMessage(error, 'displayName');
       if (message) form.setError('displayName', { message });
@@ -41,5 +41,5 @@ export function useProfileForm(user: User) {
     }
   });
 
-  return { form, saveProfile: () => void saveProfile(), isSaved: userUpdate.isSuccess };
+  return { form, saveProfile: () => void saveProfile(), isSaved: updateMutation.isSuccess };
 }

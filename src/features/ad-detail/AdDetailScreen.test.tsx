@@ -2,14 +2,11 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildAd, buildCarAd, priceGuidanceFixture } from '@/testing/adFixtures';
 import { userFixture } from '@/testing/fixtures';
+import { pressButton } from '@/testing/interactions';
 import { mockErrorResponse, mockNetworkFailure, mockResponse } from '@/testing/mockServer';
 import { renderApp } from '@/testing/renderApp';
 
 const UNAVAILABLE_TITLE = 'هذا الإعلان لم يعد متاحاً';
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function renderAd(ad = buildAd()) {
   mockResponse('get', '/ads/10', ad);
@@ -50,6 +47,19 @@ test("renders from the list's data without a response for the ad", async () => {
   await openAdFromList();
 
   expect(await screen.findByText('قريبة من البحر والخدمات')).toBeOnTheScreen();
+});
+
+test('a double tap on a card opens one screen', async () => {
+  mockResponse('get', '/ads/10', buildAd());
+  mockResponse('get', '/ads', { items: [buildAd()], nextCursor: null });
+  const { getPathname } = renderApp('/');
+  const card = await screen.findByTestId('ad-card');
+
+  fireEvent.press(card);
+  fireEvent.press(card);
+  await pressButton('رجوع');
+
+  expect(getPathname()).toBe('/');
 });
 
 test('a 404 replaces the cached copy', async () => {

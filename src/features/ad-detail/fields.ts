@@ -48,7 +48,7 @@ export function getKeyFields(ad: Ad, catalog: Catalog): KeyField[] {
 
 /** The fields that the facts card omits. */
 export function getOtherFields(ad: Ad, catalog: Catalog): AdField[] {
-  const governorateName = catalog.getGovernorateName(catalog.getGovernorateId(ad.areaId));
+  const governorateName = catalog.getAreaGovernorateName(ad.areaId);
   return [
     { label: labels.make, value: catalog.getMakeName(ad.makeId) },
     { label: labels.model, value: catalog.getModelName(ad.modelId) },

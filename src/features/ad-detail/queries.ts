@@ -26,9 +26,8 @@ export function useOpenWhatsAppMutation(adId: string) {
       await linkOpener.openWhatsAppChat(data.url);
     },
     async onError(error) {
-      if (isNotFoundError(error))
-        await queryClient.refetchQueries({ queryKey: adKeys.detail(adId) });
-      else toast.showError(error);
+      if (!isNotFoundError(error)) return toast.showError(error);
+      await queryClient.refetchQueries({ queryKey: adKeys.detail(adId) });
     },
   });
 }

@@ -10,6 +10,11 @@ test.each([
   ['a car', buildCarAd(), 'تويوتا كامري 2021، 5,200 د.ك، 60,000 كم، السالمية'],
   ['a new car', buildCarAd({ mileageKm: 0 }), 'تويوتا كامري 2021، 5,200 د.ك، 0 كم، السالمية'],
   [
+    'an unlisted model by its make',
+    buildCarAd({ modelId: 'toyota-other' }),
+    'تويوتا 2021، 5,200 د.ك، 60,000 كم، السالمية',
+  ],
+  [
     'an empty draft',
     buildAd({ price: null, areaId: null, propertyType: null, rooms: null }),
     'إعلان عقار، بدون سعر',

@@ -21,7 +21,9 @@ function formatPropertyTitle({ propertyType, areaId }: Ad, catalog: Catalog): st
 }
 
 function formatCarTitle(ad: Ad, catalog: Catalog): string {
-  const carName = catalog.getCarName(ad);
+  const carName = catalog.isUnlistedModel(ad)
+    ? catalog.getMakeName(ad.makeId)
+    : catalog.getCarName(ad);
   return carName && compact([carName, ad.year]).join(' ');
 }
 
@@ -40,7 +42,7 @@ export function formatAdPrice({ price, category }: Pick<Ad, 'price' | 'category'
 
 /** The key facts that the title does not state. */
 export function getAdFacts(ad: Ad, catalog: Catalog): AdFact[] {
-  const governorateName = catalog.getGovernorateName(catalog.getGovernorateId(ad.areaId));
+  const governorateName = catalog.getAreaGovernorateName(ad.areaId);
   const locationName =
     ad.category === 'car'
       ? catalog.getAreaName(ad.areaId)

@@ -4,7 +4,7 @@ export { AdRow, AdRowSkeleton } from './components/AdRow';
 export { AdvertiserIdentity } from './components/AdvertiserIdentity';
 export { AdCover, MediaImage } from './components/MediaImage';
 export { PriceGuidanceBar } from './components/PriceGuidanceBar';
-export { formatAdPrice, formatAdSummary, formatAdTitle, getAdFacts } from './format';
+export { formatAdPrice, formatAdSummary, formatAdTitle } from './format';
 export { usePriceGuidanceQuery } from './priceGuidance';
 export {
   adKeys,

@@ -1,8 +1,9 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
-import { apiClient, type Page, type PagedQuery, usePagedQuery } from '@/api';
+import { type Page, type PagedQuery, usePagedQuery } from '@/api';
 import type { paths } from '@/api/schema';
+import { useFetchWithCatalog } from '@/features/catalog';
 
 import type { Ad } from './types';
 
@@ -21,17 +22,19 @@ export function getAdPath(adId: string): string {
 }
 
 export function useAdListQuery(params: AdListParams): PagedQuery<Ad> {
+  const fetchWithCatalog = useFetchWithCatalog();
   return usePagedQuery({
     queryKey: adKeys.list(params),
-    fetchPage: async (cursor, signal) =>
-      (await apiClient.get<Page<Ad>>('/ads', { params: { ...params, cursor }, signal })).data,
+    fetchPage: (cursor, signal) =>
+      fetchWithCatalog<Page<Ad>>('/ads', { params: { ...params, cursor }, signal }),
   });
 }
 
 export function useAdQuery(adId: string) {
+  const fetchWithCatalog = useFetchWithCatalog();
   return useQuery({
     queryKey: adKeys.detail(adId),
-    queryFn: async ({ signal }) => (await apiClient.get<Ad>(getAdPath(adId), { signal })).data,
+    queryFn: ({ signal }) => fetchWithCatalog<Ad>(getAdPath(adId), { signal }),
     // The ad may have been paused or removed since it was cached.
     staleTime: 0,
   });
@@ -42,6 +45,6 @@ export function useOpenAd(): (ad: Ad) => void {
   const queryClient = useQueryClient();
   return (ad) => {
     queryClient.setQueryData(adKeys.detail(ad.id), ad);
-    router.push(getAdPath(ad.id));
+    router.navigate(getAdPath(ad.id));
   };
 }

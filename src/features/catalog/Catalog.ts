@@ -46,6 +46,10 @@ export class Catalog {
     return getDisplayName(this.governoratesById.get(governorateId ?? ''));
   }
 
+  getAreaGovernorateName(areaId: string | null): string {
+    return this.getGovernorateName(this.getGovernorateId(areaId));
+  }
+
   /** Governorates first, each with the word محافظة, since حولي is also an area. */
   getLocationNames({ areaIds, governorateIds }: LocationSelection): string[] {
     return [
@@ -60,6 +64,11 @@ export class Catalog {
 
   getModelName(modelId: string | null): string {
     return getDisplayName(this.modelsById.get(modelId ?? ''));
+  }
+
+  /** Whether `modelId` is its make's entry for models that the catalog does not list. */
+  isUnlistedModel({ makeId, modelId }: CarSelection): boolean {
+    return modelId === `${makeId}-other`;
   }
 
   /** The make and the model, or the make alone. */

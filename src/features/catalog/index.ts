@@ -3,5 +3,5 @@ export { CarPicker } from './components/CarPicker';
 export { LocationPicker } from './components/LocationPicker';
 export { countLocations, NO_LOCATIONS, toggleArea, toggleGovernorate } from './locationSelection';
 export { CATEGORY_OPTIONS, PROPERTY_TYPE_OPTIONS, ROOM_OPTIONS } from './options';
-export { useCatalog } from './queries';
+export { useCatalog, useFetchWithCatalog } from './queries';
 export type { CarSelection, Category, LocationSelection, PropertyType } from './types';

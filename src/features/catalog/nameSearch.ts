@@ -17,6 +17,7 @@ function normalizeName(name: string): string {
       .replace(/[\u0300-\u036f\u064b-\u065f\u0640]/g, '')
       .replace(/ة/g, 'ه')
       .replace(/[ىی]/g, 'ي')
+      .replace(/ک/g, 'ك')
   );
 }
 
@@ -32,6 +33,15 @@ const getNameSpellings = memoize(getSpellings);
 
 export function getEntryNames(entry: CatalogEntry): string[] {
   return [entry.nameAr, entry.nameEn, ...entry.aliases];
+}
+
+/** The model's names, alone and after each name of its make, as in جمس يوكن. */
+export function getModelNames(make: CatalogEntry, model: CatalogEntry): string[] {
+  const modelNames = getEntryNames(model);
+  const qualifiedNames = getEntryNames(make).flatMap((makeName) =>
+    modelNames.map((modelName) => `${makeName} ${modelName}`),
+  );
+  return [...modelNames, ...qualifiedNames];
 }
 
 const NO_MATCH_RANK = 3;

@@ -3,6 +3,7 @@ import union from 'lodash/union';
 import without from 'lodash/without';
 
 import { apiClient, type Page, type PagedQuery, type Schemas, usePagedQuery } from '@/api';
+import { useFetchWithCatalog } from '@/features/catalog';
 import { PERSONAL_KEY, useIsSignedIn } from '@/features/session';
 import { useToast } from '@/ui';
 
@@ -15,10 +16,11 @@ const favouriteKeys = {
 };
 
 export function useFavouritesQuery(): PagedQuery<Favourite> {
+  const fetchWithCatalog = useFetchWithCatalog();
   return usePagedQuery({
     queryKey: favouriteKeys.list,
-    fetchPage: async (cursor, signal) =>
-      (await apiClient.get<Page<Favourite>>('/me/favourites', { params: { cursor }, signal })).data,
+    fetchPage: (cursor, signal) =>
+      fetchWithCatalog<Page<Favourite>>('/me/favourites', { params: { cursor }, signal }),
     // Advertisers change prices and availability at any time.
     staleTime: 0,
   });
@@ -41,7 +43,7 @@ interface FavouriteChange {
   isFavourite: boolean;
 }
 
-/** Updates every heart at once, and reverts them when the request fails. */
+/** Updates the cached ids optimistically, and reverts them when the request fails. */
 export function useSetFavouriteMutation() {
   const queryClient = useQueryClient();
   const toast = useToast();

@@ -2,7 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { AdvertiserIdentity, useAdListQuery } from '@/features/ads';
 import { SafetyMenuButton } from '@/features/safety';
-import { useCurrentUserQuery } from '@/features/session';
 import { commonStrings } from '@/i18n/common';
 import { advertiserStrings } from '@/i18n/marketplace';
 import { goToMarketplace } from '@/lib/navigation';
@@ -13,14 +12,13 @@ import { AdCardList } from './components/AdCardList';
 export function AdvertiserScreen() {
   const { id: advertiserId } = useLocalSearchParams<{ id: string }>();
   const pagedQuery = useAdListQuery({ advertiserId });
-  const isCurrentUser = useCurrentUserQuery().data?.id === advertiserId;
   const advertiser = pagedQuery.items[0]?.advertiser;
 
   return (
     <Screen>
       <ScreenHeader
         title={advertiserStrings.title}
-        actions={advertiser && !isCurrentUser && <SafetyMenuButton advertiser={advertiser} />}
+        actions={advertiser && <SafetyMenuButton advertiser={advertiser} />}
       />
       <AdCardList
         pagedQuery={pagedQuery}

@@ -1,15 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import * as adFormat from '@/features/ads/format';
 import { buildAd, buildMedia } from '@/testing/adFixtures';
+import { catalogFixture } from '@/testing/fixtures';
+import { pressButton } from '@/testing/interactions';
 import { emptyPage, mockErrorResponse, mockResponse } from '@/testing/mockServer';
 import { renderApp } from '@/testing/renderApp';
 
 const AFTER_DEBOUNCE_MS = 1000;
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderList(ad = buildAd(), nextCursor: string | null = null) {
   const requests = mockResponse('get', '/ads', { items: [ad], nextCursor });
@@ -130,4 +129,36 @@ test('a later page that failed loads from its retry row', async () => {
   await pressButton('حاول مرة أخرى');
 
   expect(await screen.findByText('شقة في سلوى')).toBeOnTheScreen();
+});
+
+test('pull to refresh shows an ad that was published since the list loaded', async () => {
+  await renderList();
+  const items = [buildAd({ id: '11', areaId: 'salwa' }), buildAd()];
+  mockResponse('get', '/ads', { items, nextCursor: null });
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByText('شقة في سلوى')).toBeOnTheScreen();
+});
+
+test('a failed catalog request shows an error whose retry loads the named ads', async () => {
+  mockErrorResponse('get', '/catalog', 400, { code: 'bad_request' });
+  mockResponse('get', '/ads', { items: [buildAd()], nextCursor: null });
+  renderApp('/');
+  await screen.findByText('تعذّر التحميل');
+  mockResponse('get', '/catalog', catalogFixture);
+
+  await pressButton('حاول مرة أخرى');
+
+  expect(await screen.findByText('شقة في السالمية')).toBeOnTheScreen();
+});
+
+test("a picker's search text clears in one tap", async () => {
+  await renderList();
+  await pressButton('المنطقة');
+  fireEvent.changeText(await screen.findByLabelText('ابحث عن منطقة'), 'سلوى');
+
+  await pressButton('مسح');
+
+  expect(await screen.findByRole('checkbox', { name: 'الجابرية' })).toBeOnTheScreen();
 });

@@ -20,13 +20,14 @@ import {
 import { useBlockedAdvertisersQuery, useSetBlockedMutation } from './queries';
 
 function BlockedAdvertiserRow({ advertiser }: { advertiser: Schemas['Advertiser'] }) {
-  const unblocking = useSetBlockedMutation();
+  const unblockMutation = useSetBlockedMutation();
   const toast = useToast();
 
   function unblockAdvertiser() {
-    unblocking
-      .mutateAsync({ advertiserId: advertiser.id, isBlocked: false })
-      .then(() => toast.showSuccess(safetyStrings.unblocked), toast.showError);
+    unblockMutation.mutate(
+      { advertiserId: advertiser.id, isBlocked: false },
+      { onSuccess: () => toast.showSuccess(safetyStrings.unblocked) },
+    );
   }
 
   return (
@@ -39,7 +40,7 @@ function BlockedAdvertiserRow({ advertiser }: { advertiser: Schemas['Advertiser'
           variant="tinted"
           isCompact
           label={safetyStrings.unblock}
-          isLoading={unblocking.isPending}
+          isLoading={unblockMutation.isPending}
           onPress={unblockAdvertiser}
         />
       }

@@ -2,6 +2,8 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { apiClient, type Schemas } from '@/api';
 import { PERSONAL_KEY, useIsSignedIn } from '@/features/session';
+import { safetyStrings } from '@/i18n/safety';
+import { useToast } from '@/ui';
 
 export function useBlockedAdvertisersQuery() {
   return useQuery({
@@ -13,6 +15,7 @@ export function useBlockedAdvertisersQuery() {
 
 export function useSetBlockedMutation() {
   const queryClient = useQueryClient();
+  const toast = useToast();
   return useMutation({
     mutationFn: ({ advertiserId, isBlocked }: { advertiserId: string; isBlocked: boolean }) =>
       apiClient.request({
@@ -22,11 +25,15 @@ export function useSetBlockedMutation() {
     // A block changes every list, result and badge.
     onSuccess: () =>
       void queryClient.invalidateQueries({ predicate: (query) => !query.meta?.isEssential }),
+    onError: toast.showError,
   });
 }
 
 export function useReportMutation() {
+  const toast = useToast();
   return useMutation({
     mutationFn: (report: Schemas['NewReport']) => apiClient.post('/reports', report),
+    onSuccess: () => toast.showSuccess(safetyStrings.reportSent),
+    onError: toast.showError,
   });
 }

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { userFixture } from '@/testing/fixtures';
+import { pressButton } from '@/testing/interactions';
 import { mockErrorResponse, mockNetworkFailure, mockResponse } from '@/testing/mockServer';
 import { renderApp } from '@/testing/renderApp';
 
@@ -8,7 +9,7 @@ const newUser = { ...userFixture, displayName: null, kind: null };
 
 async function submitPhone(phone = '55123456') {
   fireEvent.changeText(await screen.findByLabelText('رقم الموبايل'), phone);
-  fireEvent.press(screen.getByRole('button', { name: 'أرسل الرمز' }));
+  await pressButton('أرسل الرمز');
 }
 
 async function openCodeStep() {
@@ -47,6 +48,20 @@ describe('phone step', () => {
     await submitPhone('22123456');
 
     expect(await screen.findByText(/هذا ليس رقم موبايل/)).toBeOnTheScreen();
+  });
+
+  test('pressing the return key twice requests one code', async () => {
+    const requests = mockResponse('post', '/auth/code', { resendAfterSec: 45 });
+    renderApp('/sign-in');
+    const phoneField = await screen.findByLabelText('رقم الموبايل');
+    fireEvent.changeText(phoneField, '55123456');
+
+    fireEvent(phoneField, 'submitEditing');
+    await advanceClock(0);
+    fireEvent(phoneField, 'submitEditing');
+
+    await screen.findByLabelText('رمز التحقق');
+    expect(requests).toHaveLength(1);
   });
 
   test('no network is explained', async () => {
@@ -101,6 +116,16 @@ describe('code step', () => {
     expect(screen.getByLabelText('رمز التحقق')).toHaveDisplayValue('123456');
   });
 
+  test('the code is kept when the server fails', async () => {
+    mockErrorResponse('post', '/auth/verify', 503, { code: 'service_unavailable' });
+    await openCodeStep();
+
+    enterCode();
+
+    await screen.findByText(/حدث خلل عندنا/);
+    expect(screen.getByLabelText('رمز التحقق')).toHaveDisplayValue('123456');
+  });
+
   test('too many attempts show a countdown for 60 seconds', async () => {
     mockErrorResponse('post', '/auth/verify', 429, {
       code: 'too_many_attempts',
@@ -127,7 +152,7 @@ describe('code step', () => {
   test('changing the number returns to the typed number', async () => {
     await openCodeStep();
 
-    fireEvent.press(screen.getByRole('button', { name: 'تغيير الرقم' }));
+    await pressButton('تغيير الرقم');
 
     expect(screen.getByLabelText('رقم الموبايل')).toHaveDisplayValue('55123456');
   });
@@ -149,7 +174,7 @@ describe('profile step', () => {
 
     fireEvent.changeText(await screen.findByLabelText('الاسم'), ' معرض الخليج ');
     fireEvent.press(screen.getByRole('radio', { name: 'معرض أو مكتب' }));
-    fireEvent.press(screen.getByRole('button', { name: 'موافق، ابدأ' }));
+    await pressButton('موافق، ابدأ');
 
     await waitFor(() =>
       expect(requests[0]?.body).toEqual({ displayName: 'معرض الخليج', kind: 'dealership' }),
@@ -160,7 +185,7 @@ describe('profile step', () => {
     mockResponse('get', '/me', newUser);
     renderApp('/sign-in', { isSignedIn: true });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'موافق، ابدأ' }));
+    await pressButton('موافق، ابدأ');
 
     expect(await screen.findByText('اكتب الاسم')).toBeOnTheScreen();
   });

@@ -27,7 +27,7 @@ export function SignInScreen() {
     setIsCodeSent(true);
   }
 
-  // The last step stays on screen while the screen slides away.
+  // Stays true after the profile is saved, so that ProfileStep renders during the exit animation.
   const [isNewUser, setIsNewUser] = useState(false);
   if (user?.displayName === null && !isNewUser) setIsNewUser(true);
 

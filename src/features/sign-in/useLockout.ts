@@ -4,7 +4,7 @@ import { signInStrings } from '@/i18n/signIn';
 
 import { useCountdown } from './useCountdown';
 
-/** The wait that follows too many wrong codes, during which both sign-in calls are refused. */
+/** The lockout that follows too many wrong codes, during which both sign-in calls are refused. */
 export function useLockout() {
   const { remainingSec, start } = useCountdown();
   const isActive = remainingSec > 0;

@@ -12,6 +12,6 @@ export function useResumeSignIn(): void {
   useEffect(() => {
     if (!user || !isCheckPendingRef.current) return;
     isCheckPendingRef.current = false;
-    if (user.displayName === null && pathname !== '/sign-in') router.push('/sign-in');
+    if (user.displayName === null && pathname !== '/sign-in') router.navigate('/sign-in');
   }, [user, pathname]);
 }

@@ -5,9 +5,11 @@ import { accountStrings } from '@/i18n/account';
 import { ListGroup, ListRow, SwitchRow, useToast } from '@/ui';
 
 export function AlertsGroup({ user }: { user: User }) {
-  const userUpdate = useUpdateUserMutation();
+  const updateMutation = useUpdateUserMutation();
   const toast = useToast();
-  const pendingValue = userUpdate.isPending ? userUpdate.variables.alertsEnabled : undefined;
+  const pendingValue = updateMutation.isPending
+    ? updateMutation.variables.alertsEnabled
+    : undefined;
 
   return (
     <ListGroup title={accountStrings.alertsGroup}>
@@ -17,13 +19,13 @@ export function AlertsGroup({ user }: { user: User }) {
         detail={accountStrings.alertsSwitchDetail}
         isOn={pendingValue ?? user.alertsEnabled}
         onChange={(alertsEnabled) =>
-          userUpdate.mutate({ alertsEnabled }, { onError: toast.showError })
+          updateMutation.mutate({ alertsEnabled }, { onError: toast.showError })
         }
       />
       <ListRow
         icon="options-outline"
         label={accountStrings.notificationSettings}
-        onPress={() => router.push('/settings/notifications')}
+        onPress={() => router.navigate('/settings/notifications')}
       />
     </ListGroup>
   );

@@ -31,7 +31,7 @@ function GuestCard() {
       </Text>
       <Button
         label={commonStrings.signIn}
-        onPress={() => router.push('/sign-in')}
+        onPress={() => router.navigate('/sign-in')}
         className="mt-4 self-stretch"
       />
     </Card>
@@ -42,7 +42,7 @@ function UserCard({ user: { displayName, kind, phone } }: { user: User }) {
   return (
     <PressableCard
       accessibilityHint={accountStrings.editProfile}
-      onPress={() => router.push(displayName === null ? '/sign-in' : '/settings/profile')}
+      onPress={() => router.navigate(displayName === null ? '/sign-in' : '/settings/profile')}
       className="flex-row items-center gap-3.5 p-4"
     >
       <Avatar icon={kind === 'dealership' ? 'storefront' : 'person'} size={64} />

@@ -9,7 +9,7 @@ import { useSignOutMutation } from '../queries';
 export function SignOutRow() {
   const [isOpen, setIsOpen] = useState(false);
   const { endSession } = useSession();
-  const signOut = useSignOutMutation();
+  const signOutMutation = useSignOutMutation();
   const toast = useToast();
 
   return (
@@ -28,8 +28,8 @@ export function SignOutRow() {
         message={accountStrings.signOutMessage}
         confirmLabel={accountStrings.signOutConfirm}
         isDestructive
-        isLoading={signOut.isPending}
-        onConfirm={() => signOut.mutateAsync().then(endSession, toast.showError)}
+        isLoading={signOutMutation.isPending}
+        onConfirm={() => signOutMutation.mutateAsync().then(endSession, toast.showError)}
       />
     </>
   );

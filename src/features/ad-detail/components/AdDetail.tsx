@@ -41,12 +41,8 @@ export function AdDetail({ ad }: { ad: Ad }) {
       </ScrollView>
       <HeroHeader title={formatAdPrice(ad)} isOpaque={isHeroHidden}>
         {ad.state === 'active' && <ShareButton ad={ad} variant={buttonVariant} />}
-        {!isOwner && (
-          <>
-            <FavouriteButton adId={ad.id} variant={buttonVariant} />
-            <SafetyMenuButton adId={ad.id} advertiser={ad.advertiser} variant={buttonVariant} />
-          </>
-        )}
+        {!isOwner && <FavouriteButton adId={ad.id} variant={buttonVariant} />}
+        <SafetyMenuButton adId={ad.id} advertiser={ad.advertiser} variant={buttonVariant} />
       </HeroHeader>
       {isOwner ? <OwnerBar ad={ad} /> : <ContactBar adId={ad.id} />}
     </View>

@@ -39,7 +39,7 @@ function AdvertiserRow({ advertiser }: Pick<Ad, 'advertiser'>) {
   }
   return (
     <Touchable
-      onPress={() => router.push(`/advertisers/${advertiser.id}`)}
+      onPress={() => router.navigate(`/advertisers/${advertiser.id}`)}
       className={ADVERTISER_ROW_CLASS}
     >
       <AdvertiserIdentity advertiser={advertiser}>

@@ -58,7 +58,7 @@ export function MediaHero({ ad, isVisible }: MediaHeroProps) {
       <Pressable
         role="button"
         aria-label={galleryStrings.openPhoto(index + 1)}
-        onPress={() => router.push(`${getAdPath(ad.id)}/gallery?mediaId=${media.id}`)}
+        onPress={() => router.navigate(`${getAdPath(ad.id)}/gallery?mediaId=${media.id}`)}
         className="flex-1"
       >
         {Math.abs(index - activeIndex) <= PRELOADED_SLIDE_COUNT && (

@@ -16,14 +16,14 @@ export function OwnerBar({ ad: { id, state } }: { ad: Ad }) {
         <Button
           label={commonStrings.edit}
           icon="create-outline"
-          onPress={() => router.push(`${getAdPath(id)}/edit`)}
+          onPress={() => router.navigate(`${getAdPath(id)}/edit`)}
           className="grow"
         />
         <Button
           label={adDetailStrings.stats}
           icon="stats-chart"
           variant="tinted"
-          onPress={() => router.push(`${getAdPath(id)}/stats`)}
+          onPress={() => router.navigate(`${getAdPath(id)}/stats`)}
           className="grow"
         />
       </View>

@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 
 import { type Ad, adKeys } from '@/features/ads';
 import { openSearchEditor } from '@/features/searches';
+import { PERSONAL_KEY } from '@/features/session';
 import { adDetailStrings } from '@/i18n/adDetail';
 import { commonStrings } from '@/i18n/common';
 import { goToMarketplace } from '@/lib/navigation';
@@ -21,8 +22,9 @@ function openEditorForAd(ad: Ad): void {
 export function UnavailableAd({ cachedAd }: { cachedAd: Ad | undefined }) {
   const queryClient = useQueryClient();
   useEffect(() => {
-    // The list that led here still shows the ad.
+    // The list that led here still shows the ad: Marketplace, favourites, results or alerts.
     void queryClient.invalidateQueries({ queryKey: adKeys.lists });
+    void queryClient.invalidateQueries({ queryKey: PERSONAL_KEY });
   }, [queryClient]);
 
   return (

@@ -6,7 +6,7 @@ import { playSelectionHaptic } from '@/lib/haptics';
 import { Chip, directionalIcons, type SheetProps, TallSheet } from '@/ui';
 
 import { getDisplayName } from '../Catalog';
-import { getEntryNames } from '../nameSearch';
+import { getEntryNames, getModelNames } from '../nameSearch';
 import { useCatalog } from '../queries';
 import type { CarSelection, CatalogData } from '../types';
 import { PickerList, type PickerRow, type SearchableRow } from './PickerList';
@@ -42,17 +42,13 @@ function CarList({ isModelRequired, value, onChange, onClose }: Omit<CarPickerPr
   function createModelRows(make: Make): SearchableRow[] {
     return make.models.map((model) => ({
       ...createChoiceRow(getDisplayName(model), { makeId: make.id, modelId: model.id }),
-      names: [
-        ...getEntryNames(model),
-        `${make.nameAr} ${model.nameAr}`,
-        `${make.nameEn} ${model.nameEn}`,
-      ],
+      names: getModelNames(make, model),
     }));
   }
 
   const makeRows = makes.map((make): SearchableRow => ({
     key: make.id,
-    kind: 'branch',
+    kind: 'submenu',
     label: getDisplayName(make),
     names: getEntryNames(make),
     onPress: () => setOpenMakeId(make.id),

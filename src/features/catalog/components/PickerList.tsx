@@ -1,12 +1,14 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { type ReactNode, useState } from 'react';
+import { BottomSheetFlatList, type BottomSheetFlatListMethods } from '@gorhom/bottom-sheet';
+import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { catalogStrings } from '@/i18n/catalog';
+import { commonStrings } from '@/i18n/common';
 import {
   directionalIcons,
   EmptyState,
   Icon,
+  IconButton,
   QueryPlaceholder,
   Skeleton,
   Text,
@@ -22,8 +24,8 @@ export interface PickerRow {
   key: string;
   label: string;
   detail?: string;
-  /** A group covers the rows under it. A branch opens another list. */
-  kind: 'item' | 'group' | 'branch';
+  /** A group covers the rows under it. A submenu opens another list. */
+  kind: 'item' | 'group' | 'submenu';
   isSelected?: boolean;
   /** A row without it is a heading. */
   onPress?: () => void;
@@ -46,9 +48,10 @@ function Row({ label, detail, kind, isSelected = false, onPress }: Omit<PickerRo
 
   return (
     <Touchable
-      role={kind === 'branch' ? 'button' : 'checkbox'}
-      aria-checked={kind === 'branch' ? undefined : isSelected}
+      role={kind === 'submenu' ? 'button' : 'checkbox'}
+      aria-checked={kind === 'submenu' ? undefined : isSelected}
       aria-label={label}
+      accessibilityHint={detail}
       onPress={onPress}
       className={rowClass}
     >
@@ -59,7 +62,7 @@ function Row({ label, detail, kind, isSelected = false, onPress }: Omit<PickerRo
         </Text>
       )}
       {isSelected && <Icon name="checkmark-circle" size={22} color="accent" />}
-      {kind === 'branch' && <Icon name={directionalIcons.next} size={18} color="muted" />}
+      {kind === 'submenu' && <Icon name={directionalIcons.next} size={18} color="muted" />}
     </Touchable>
   );
 }
@@ -83,10 +86,16 @@ interface PickerListProps {
 
 /** The searchable list inside a picker's TallSheet. */
 export function PickerList({ searchLabel, rows, searchableRows, header, footer }: PickerListProps) {
-  const [query, setQuery] = useState('');
+  const [searchText, setSearchText] = useState('');
+  const listRef = useRef<BottomSheetFlatListMethods>(null);
   const catalogQuery = useCatalogQuery();
   const paddingBottom = useSheetBottomPadding();
   if (!catalogQuery.data) return <QueryPlaceholder query={catalogQuery} skeleton={rowSkeletons} />;
+
+  function changeSearchText(text: string) {
+    setSearchText(text);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
 
   return (
     <View className="flex-1" style={{ paddingBottom }}>
@@ -94,16 +103,29 @@ export function PickerList({ searchLabel, rows, searchableRows, header, footer }
         <TextBox
           label={searchLabel}
           placeholder={searchLabel}
-          value={query}
-          onChangeText={setQuery}
+          value={searchText}
+          onChangeText={changeSearchText}
           autoCorrect={false}
           returnKeyType="search"
           leading={<Icon name="search" color="muted" />}
+          trailing={
+            searchText !== '' && (
+              <View className="-me-3">
+                <IconButton
+                  icon="close-circle"
+                  color="muted"
+                  label={commonStrings.clear}
+                  onPress={() => changeSearchText('')}
+                />
+              </View>
+            )
+          }
         />
         {header}
       </View>
       <BottomSheetFlatList<PickerRow>
-        data={query.trim() === '' ? rows : searchByName(searchableRows, query)}
+        ref={listRef}
+        data={searchText.trim() === '' ? rows : searchByName(searchableRows, searchText)}
         keyExtractor={(row) => row.key}
         renderItem={({ item: { key, ...row } }) => <Row key={key} {...row} />}
         initialNumToRender={16}

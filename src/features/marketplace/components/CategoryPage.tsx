@@ -19,7 +19,7 @@ export function CategoryPage({ category, filters, onAlertMe, onClearFilters }: C
 
   return (
     <AdCardList
-      // Other filters give another list, which starts at its top.
+      // Changing a filter remounts the list, which resets its scroll position.
       key={JSON.stringify(filters)}
       testID={`${category}-list`}
       pagedQuery={pagedQuery}

@@ -36,7 +36,7 @@ export function MarketplaceHeader({ onAlertMe }: { onAlertMe: () => void }) {
         icon="heart-outline"
         variant="card"
         label={favouriteStrings.title}
-        onPress={() => router.push('/favourites')}
+        onPress={() => router.navigate('/favourites')}
       />
     </View>
   );

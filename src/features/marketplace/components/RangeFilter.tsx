@@ -26,7 +26,7 @@ function RangeForm(props: RangeFormProps & { onClose: () => void }) {
   const { strings, rule, unit, presets, value, onChange, onClose } = props;
   const [text, setText] = useState(() => toRangeText(value));
   const debouncedText = useDebouncedValue(text);
-  // Errors wait for the debounce too: "4" on the way to "400" is not a mistake.
+  // Errors are debounced too, since a partial value such as "4" of "400" may be out of range.
   const { minError, maxError, isReversed } = parseRange(debouncedText, rule);
 
   function applyText(rangeText: RangeText): boolean {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { limits, type Schemas } from '@/api';
 import { safetyStrings } from '@/i18n/safety';
-import { Button, ChipGroup, Field, Sheet, type SheetProps, TextField, useToast } from '@/ui';
+import { Button, ChipGroup, Field, Sheet, type SheetProps, TextField } from '@/ui';
 
 import { useReportMutation } from '../queries';
 
@@ -15,20 +15,22 @@ interface ReportSheetProps extends Omit<SheetProps, 'title'> {
   target: { adId: string } | { advertiserId: string };
 }
 
-function ReportForm({ target, onClose }: Omit<ReportSheetProps, 'isOpen'>) {
+/** The state lies outside the sheet's content, so dismissing the sheet keeps the typed note. */
+export function ReportSheet({ target, ...sheet }: ReportSheetProps) {
   const [reason, setReason] = useState<Reason | null>(null);
   const [note, setNote] = useState('');
-  const report = useReportMutation();
-  const toast = useToast();
-  const reasons = 'adId' in target ? AD_REASONS : ADVERTISER_REASONS;
+  const reportMutation = useReportMutation();
+  const isAdReport = 'adId' in target;
+  const reasons = isAdReport ? AD_REASONS : ADVERTISER_REASONS;
 
   function handleReported() {
-    onClose();
-    toast.showSuccess(safetyStrings.reportSent);
+    sheet.onClose();
+    setReason(null);
+    setNote('');
   }
 
   return (
-    <>
+    <Sheet {...sheet} title={isAdReport ? safetyStrings.reportAd : safetyStrings.reportAdvertiser}>
       <Field label={safetyStrings.reason} className="-mb-4">
         <ChipGroup
           label={safetyStrings.reason}
@@ -48,21 +50,12 @@ function ReportForm({ target, onClose }: Omit<ReportSheetProps, 'isOpen'>) {
       <Button
         label={safetyStrings.sendReport}
         isDisabled={reason === null}
-        isLoading={report.isPending}
+        isLoading={reportMutation.isPending}
         onPress={() =>
           reason &&
-          report.mutateAsync({ ...target, reason, note }).then(handleReported, toast.showError)
+          reportMutation.mutate({ ...target, reason, note }, { onSuccess: handleReported })
         }
       />
-    </>
-  );
-}
-
-export function ReportSheet({ isOpen, ...props }: ReportSheetProps) {
-  const title = 'adId' in props.target ? safetyStrings.reportAd : safetyStrings.reportAdvertiser;
-  return (
-    <Sheet isOpen={isOpen} onClose={props.onClose} title={title}>
-      <ReportForm {...props} />
     </Sheet>
   );
 }

@@ -16,11 +16,11 @@ interface SafetyMenuButtonProps extends Pick<ComponentProps<typeof IconButton>, 
   advertiser: Schemas['Advertiser'];
 }
 
-/** Reports an ad or its advertiser, or blocks the advertiser and leaves the screen. */
+/** Reports an ad or its advertiser, or blocks the advertiser. The advertiser does not see it. */
 export function SafetyMenuButton({ adId, advertiser, variant }: SafetyMenuButtonProps) {
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const runSignedIn = useSignInGate();
-  const blocking = useSetBlockedMutation();
+  const blockMutation = useSetBlockedMutation();
   const toast = useToast();
   const isOwnAccount = useCurrentUserQuery().data?.id === advertiser.id;
   if (isOwnAccount) return null;
@@ -73,11 +73,13 @@ export function SafetyMenuButton({ adId, advertiser, variant }: SafetyMenuButton
         message={safetyStrings.blockMessage}
         confirmLabel={safetyStrings.blockConfirm}
         isDestructive
-        isLoading={blocking.isPending}
+        isLoading={blockMutation.isPending}
         onConfirm={() =>
-          blocking
-            .mutateAsync({ advertiserId: advertiser.id, isBlocked: true })
-            .then(handleBlocked, toast.showError)
+          // This callback does not run after unmounting, when `goBack` would close another screen.
+          blockMutation.mutate(
+            { advertiserId: advertiser.id, isBlocked: true },
+            { onSuccess: handleBlocked },
+          )
         }
       />
     </>

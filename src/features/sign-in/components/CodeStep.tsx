@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { hasErrorCode, limits } from '@/api';
+import { ApiError, hasErrorCode, limits } from '@/api';
 import { signInStrings } from '@/i18n/signIn';
 import { playErrorHaptic, playSuccessHaptic } from '@/lib/haptics';
 import { formatPhone } from '@/lib/phone';
@@ -21,38 +21,38 @@ interface CodeStepProps {
 
 export function CodeStep({ phone, resendWaitSec, onCodeSent, onChangeNumber }: CodeStepProps) {
   const [code, setCode] = useState('');
-  const verification = useVerifyCodeMutation();
-  const codeRequest = useRequestCodeMutation();
+  const verifyMutation = useVerifyCodeMutation();
+  const requestMutation = useRequestCodeMutation();
   const lockout = useLockout();
   const toast = useToast();
-  const errorMessage = lockout.describeError(verification.error ?? codeRequest.error);
+  const errorMessage = lockout.describeError(verifyMutation.error ?? requestMutation.error);
 
   function verifyCode(completeCode: string) {
-    verification.mutate(
+    verifyMutation.mutate(
       { phone, code: completeCode },
       {
         onSuccess: playSuccessHaptic,
         onError(error) {
           playErrorHaptic();
           lockout.handleError(error);
-          // After a network failure the same code can be sent again.
-          if (!hasErrorCode(error, 'network_unavailable')) setCode('');
+          // After a network or server failure the same code can be sent again.
+          if (!(error instanceof ApiError && error.isTransient)) setCode('');
         },
       },
     );
   }
 
   function changeCode(newCode: string) {
-    if (verification.isPending || newCode === code) return;
+    if (verifyMutation.isPending || newCode === code) return;
     setCode(newCode);
-    verification.reset();
-    codeRequest.reset();
+    verifyMutation.reset();
+    requestMutation.reset();
     if (newCode.length === limits.signInCodeLength) verifyCode(newCode);
   }
 
   function resendCode() {
-    verification.reset();
-    codeRequest.mutate(phone, {
+    verifyMutation.reset();
+    requestMutation.mutate(phone, {
       onSuccess({ resendAfterSec }) {
         setCode('');
         onCodeSent(resendAfterSec);
@@ -70,7 +70,7 @@ export function CodeStep({ phone, resendWaitSec, onCodeSent, onChangeNumber }: C
       <CodeField
         code={code}
         onChange={changeCode}
-        hasError={hasErrorCode(verification.error, 'wrong_code')}
+        hasError={hasErrorCode(verifyMutation.error, 'wrong_code')}
         isDisabled={lockout.isActive}
       />
       {errorMessage && <Notice tone="danger" icon="alert-circle" message={errorMessage} />}
@@ -78,7 +78,7 @@ export function CodeStep({ phone, resendWaitSec, onCodeSent, onChangeNumber }: C
         className="mt-3"
         label={signInStrings.confirmCode}
         onPress={() => verifyCode(code)}
-        isLoading={verification.isPending || verification.isSuccess}
+        isLoading={verifyMutation.isPending || verifyMutation.isSuccess}
         isDisabled={code.length < limits.signInCodeLength}
       />
       <View className="flex-row flex-wrap justify-between">
@@ -91,7 +91,7 @@ export function CodeStep({ phone, resendWaitSec, onCodeSent, onChangeNumber }: C
               : signInStrings.resendCode
           }
           onPress={resendCode}
-          isLoading={codeRequest.isPending}
+          isLoading={requestMutation.isPending}
           isDisabled={resendWaitSec > 0 || lockout.isActive}
         />
         <Button

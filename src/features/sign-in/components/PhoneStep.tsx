@@ -17,13 +17,16 @@ interface PhoneStepProps {
 }
 
 export function PhoneStep({ phone, onPhoneChange, onCodeSent }: PhoneStepProps) {
-  const codeRequest = useRequestCodeMutation();
+  const requestMutation = useRequestCodeMutation();
   const lockout = useLockout();
-  const phoneError = getFieldErrorMessage(codeRequest.error, 'phone');
-  const requestError = phoneError ? undefined : lockout.describeError(codeRequest.error);
+  const phoneError = getFieldErrorMessage(requestMutation.error, 'phone');
+  const requestError = phoneError ? undefined : lockout.describeError(requestMutation.error);
+  const isDisabled = phone === '' || lockout.isActive;
 
   function requestCode() {
-    codeRequest.mutate(phone, {
+    // The keyboard's return key submits even while the button is disabled.
+    if (isDisabled || requestMutation.isPending) return;
+    requestMutation.mutate(phone, {
       onSuccess: ({ resendAfterSec }) => onCodeSent(resendAfterSec),
       onError: lockout.handleError,
     });
@@ -38,7 +41,7 @@ export function PhoneStep({ phone, onPhoneChange, onCodeSent }: PhoneStepProps) 
         placeholder={isolateLeftToRight(signInStrings.phonePlaceholder)}
         value={phone}
         onChangeText={(text) => {
-          codeRequest.reset();
+          requestMutation.reset();
           onPhoneChange(extractNationalNumber(text));
         }}
         onSubmitEditing={requestCode}
@@ -58,8 +61,8 @@ export function PhoneStep({ phone, onPhoneChange, onCodeSent }: PhoneStepProps) 
       <Button
         label={signInStrings.sendCode}
         onPress={requestCode}
-        isLoading={codeRequest.isPending}
-        isDisabled={phone === '' || lockout.isActive}
+        isLoading={requestMutation.isPending}
+        isDisabled={isDisabled}
       />
     </SignInLayout>
   );
