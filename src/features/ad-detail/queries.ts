@@ -7,7 +7,7 @@ import { useServices } from '@/services/ServicesContext';
 import { useToast } from '@/ui';
 
 /** The server counts one view per viewer per day. A failure does not concern the viewer. */
-export function useRecordView(adId: string): void {
+export function useRecordAdView(adId: string): void {
   const { mutate: recordView } = useMutation({
     mutationFn: (id: string) => apiClient.post(`${getAdPath(id)}/view`),
   });

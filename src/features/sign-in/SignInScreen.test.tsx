@@ -5,6 +5,8 @@ import { pressButton } from '@/testing/interactions';
 import { mockErrorResponse, mockNetworkFailure, mockResponse } from '@/testing/mockServer';
 import { renderApp } from '@/testing/renderApp';
 
+import { TICK_INTERVAL_MS } from './useCountdown';
+
 const newUser = { ...userFixture, displayName: null, kind: null };
 
 async function submitPhone(phone = '55123456') {
@@ -24,8 +26,10 @@ function enterCode(code = '123456') {
   fireEvent.changeText(screen.getByLabelText('رمز التحقق'), code);
 }
 
+/** Skips the timers in between, as a phone does while the app is in the background. */
 function advanceClock(durationSec: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationSec * 1000));
+  jest.setSystemTime(Date.now() + durationSec * 1000);
+  return act(() => jest.advanceTimersByTimeAsync(TICK_INTERVAL_MS));
 }
 
 describe('phone step', () => {
@@ -57,7 +61,7 @@ describe('phone step', () => {
     fireEvent.changeText(phoneField, '55123456');
 
     fireEvent(phoneField, 'submitEditing');
-    await advanceClock(0);
+    await act(() => jest.advanceTimersByTimeAsync(0));
     fireEvent(phoneField, 'submitEditing');
 
     await screen.findByLabelText('رمز التحقق');

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
-const TICK_INTERVAL_MS = 250;
+export const TICK_INTERVAL_MS = 250;
 
 interface Countdown {
   remainingSec: number;

@@ -9,7 +9,7 @@ import { SafetyMenuButton } from '@/features/safety';
 import { useCurrentUserQuery } from '@/features/session';
 
 import { HEADER_HEIGHT, HERO_OVERLAP, useHeroHeight } from '../heroLayout';
-import { useRecordView } from '../queries';
+import { useRecordAdView } from '../queries';
 import { AdOverview } from './AdOverview';
 import { AdSections } from './AdSections';
 import { ContactBar } from './ContactBar';
@@ -19,7 +19,7 @@ import { OwnerBar } from './OwnerBar';
 import { ShareButton } from './ShareButton';
 
 export function AdDetail({ ad }: { ad: Ad }) {
-  useRecordView(ad.id);
+  useRecordAdView(ad.id);
   const isOwner = useCurrentUserQuery().data?.id === ad.advertiser.id;
   const isFocused = useIsFocused();
   const [isHeroHidden, setIsHeroHidden] = useState(false);
