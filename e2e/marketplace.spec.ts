@@ -145,3 +145,16 @@ test('an offline first start recovers when the network returns', async ({ page }
 
   await expect(getVisibleCards(page).first()).toBeVisible();
 });
+
+test('a mouse drag changes the category without opening the card under it', async ({ page }) => {
+  await openApp(page, '/');
+  await expect(getVisibleCards(page).first()).toContainText('شهرياً');
+
+  await page.mouse.move(300, LIST_CENTER_Y);
+  await page.mouse.down();
+  await page.mouse.move(100, LIST_CENTER_Y, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(getVisibleCards(page).first()).toContainText(/\d كم/);
+  await expect(page).toHaveURL('/');
+});
