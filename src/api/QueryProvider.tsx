@@ -8,7 +8,7 @@ import { AppState } from 'react-native';
 import { useServices } from '@/services/ServicesContext';
 
 import { ApiError } from './ApiError';
-import { serializeCache, shouldPersistQuery } from './cachePersistence';
+import { serializeCache, hasOfflineData } from './cachePersistence';
 
 /** Increase when a cached response changes shape, so that older caches are discarded. */
 const CACHE_VERSION = '1';
@@ -41,7 +41,7 @@ export function QueryProvider({ children }: PropsWithChildren) {
     persister: createAsyncStoragePersister({ storage: cache, serialize: serializeCache }),
     buster: CACHE_VERSION,
     maxAge: CACHE_LIFETIME_MS,
-    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+    dehydrateOptions: { shouldDehydrateQuery: hasOfflineData },
   }));
 
   useEffect(

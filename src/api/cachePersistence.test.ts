@@ -2,14 +2,14 @@ import { dehydrate, hydrate, QueryClient } from '@tanstack/react-query';
 import times from 'lodash/times';
 
 import { ApiError } from './ApiError';
-import { serializeCache, shouldPersistQuery } from './cachePersistence';
+import { serializeCache, hasOfflineData } from './cachePersistence';
 
 function createQueryClient() {
   return new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
 }
 
 function persistAndRestore(queryClient: QueryClient): QueryClient {
-  const clientState = dehydrate(queryClient, { shouldDehydrateQuery: shouldPersistQuery });
+  const clientState = dehydrate(queryClient, { shouldDehydrateQuery: hasOfflineData });
   const serializedCache = serializeCache({ clientState, timestamp: 0, buster: '' });
   const restoredClient = createQueryClient();
   hydrate(restoredClient, JSON.parse(serializedCache).clientState);

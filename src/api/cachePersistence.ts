@@ -9,7 +9,7 @@ const MAX_PERSISTED_QUERY_COUNT = 80;
 const MAX_PERSISTED_PAGE_COUNT = 2;
 
 /** Data whose refetch failed is still worth showing offline, unless the resource is gone. */
-export function shouldPersistQuery(query: Query): boolean {
+export function hasOfflineData(query: Query): boolean {
   return query.state.data !== undefined && !isNotFoundError(query.state.error);
 }
 

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 
 import { durations, radii, shadows } from '@/theme';
 
-const PRESSED_SCALE = 0.98;
+const SCALE_DURING_PRESS = 0.98;
 
 export function Card({ className = '', style, ...props }: ViewProps) {
   return (
@@ -27,7 +27,7 @@ export function PressableCard({ className = '', overlay, ...props }: PressableCa
     <Animated.View style={[shadows.card, { borderRadius: radii.xl }, scaleStyle]}>
       <Pressable
         role="button"
-        onPressIn={() => animateScale(PRESSED_SCALE)}
+        onPressIn={() => animateScale(SCALE_DURING_PRESS)}
         onPressOut={() => animateScale(1)}
         className={`overflow-hidden rounded-xl bg-card ${className}`}
         {...props}

@@ -17,7 +17,11 @@ export function Chip({ label, isSelected = false, icon, trailingIcon, ...props }
   const color = isSelected ? 'accent' : 'primary';
   const stateClass = isSelected ? 'border-accent bg-accent-tint' : 'border-line bg-card';
   return (
-    <Touchable aria-label={label} className="min-h-11 max-w-full justify-center" {...props}>
+    <Touchable
+      aria-label={label}
+      className="min-h-11 max-w-full justify-center py-[3px]"
+      {...props}
+    >
       <View
         className={`min-h-[38px] min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${stateClass}`}
       >

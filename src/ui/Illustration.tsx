@@ -10,7 +10,7 @@ const VIEW_HEIGHT = 170;
 
 const roundStroke = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
-function ListingCard({ colors, children }: { colors: Palette; children?: ReactNode }) {
+function AdCardShape({ colors, children }: { colors: Palette; children?: ReactNode }) {
   return (
     <G transform="rotate(-6 76 92)">
       <Rect
@@ -37,9 +37,9 @@ const HOUSE_PATH = 'M76 59 57 76h5v18h10V83h8v11h10V76h5Z';
 const SUBJECTS = {
   search: (colors) => (
     <>
-      <ListingCard colors={colors}>
+      <AdCardShape colors={colors}>
         <Path d={HOUSE_PATH} fill={colors.accent} />
-      </ListingCard>
+      </AdCardShape>
       <Circle
         cx={42}
         cy={108}
@@ -70,7 +70,7 @@ const SUBJECTS = {
   ),
   post: (colors) => (
     <>
-      <ListingCard colors={colors}>
+      <AdCardShape colors={colors}>
         <Path
           d="M52 88v-7c0-3 2-5 5-6l6-9c1-1 2-2 4-2h18c2 0 3 1 4 2l6 9c3 1 5 3 5 6v7Z"
           fill={colors.accent}
@@ -78,30 +78,30 @@ const SUBJECTS = {
         <Path d="m63 75 4-7h18l4 7Z" fill={colors.inset} />
         <Circle cx={63} cy={88} r={5} fill={colors.primary} />
         <Circle cx={89} cy={88} r={5} fill={colors.primary} />
-      </ListingCard>
+      </AdCardShape>
       <Circle cx={36} cy={50} r={17} fill={colors.highlight} />
       <Path d="M36 42v16M28 50h16" stroke={colors.onHighlight} strokeWidth={4} {...roundStroke} />
     </>
   ),
   favourites: (colors) => (
-    <ListingCard colors={colors}>
+    <AdCardShape colors={colors}>
       <Path
         d="M76 94C50 78 58 58 69 60c3 0 6 3 7 5 1-2 4-5 7-5 11-2 19 18-7 34Z"
         fill={colors.danger}
       />
-    </ListingCard>
+    </AdCardShape>
   ),
   account: (colors) => (
-    <ListingCard colors={colors}>
+    <AdCardShape colors={colors}>
       <Circle cx={76} cy={69} r={10} fill={colors.highlight} />
       <Path d="M56 102c0-13 9-20 20-20s20 7 20 20Z" fill={colors.accent} />
-    </ListingCard>
+    </AdCardShape>
   ),
   unavailable: (colors) => (
     <>
-      <ListingCard colors={colors}>
+      <AdCardShape colors={colors}>
         <Path d={HOUSE_PATH} fill={colors.lineStrong} />
-      </ListingCard>
+      </AdCardShape>
       <Circle cx={36} cy={50} r={17} fill={colors.highlight} />
       <Path
         d="m30 44 12 12m0-12L30 56"
@@ -113,9 +113,9 @@ const SUBJECTS = {
   ),
   success: (colors) => (
     <>
-      <ListingCard colors={colors}>
+      <AdCardShape colors={colors}>
         <Path d={HOUSE_PATH} fill={colors.accent} />
-      </ListingCard>
+      </AdCardShape>
       <Circle cx={36} cy={50} r={19} fill={colors.highlight} />
       <Path d="m27 50 7 7 11-13" stroke={colors.onHighlight} strokeWidth={4} {...roundStroke} />
     </>

@@ -14,7 +14,7 @@ export function OfflineBanner() {
       className="flex-row items-center justify-center gap-2 bg-warning-tint px-4 py-1.5"
     >
       <Icon name="cloud-offline-outline" size={16} color="warning" />
-      <Text variant="captionStrong" color="warning" className="shrink">
+      <Text variant="captionStrong" color="warning" maxFontSizeMultiplier={1.3} className="shrink">
         {commonStrings.offlineBanner}
       </Text>
     </View>

@@ -14,7 +14,7 @@ export function SignInPrompt(props: SignInPromptProps) {
   return (
     <EmptyState
       {...props}
-      action={{ label: commonStrings.signIn, onPress: () => router.push('/sign-in') }}
+      action={{ label: commonStrings.signIn, onPress: () => router.navigate('/sign-in') }}
     />
   );
 }

@@ -20,6 +20,8 @@ export function useCurrentUserQuery() {
 export function useUpdateUserMutation() {
   const queryClient = useQueryClient();
   return useMutation({
+    // Requests of one scope run in sequence, so two quick changes reach the server in order.
+    scope: { id: 'profile' },
     mutationFn: async (changes: UserChanges) => (await apiClient.patch<User>('/me', changes)).data,
     onSuccess: (user) => queryClient.setQueryData(CURRENT_USER_KEY, user),
   });

@@ -31,6 +31,6 @@ export function useSignInGate(): (action: Action, afterSignIn?: Action) => void 
   return useCallback((action, afterSignIn = action) => {
     if (canActRef.current) return action();
     pendingActionRef.current = afterSignIn;
-    router.push('/sign-in');
+    router.navigate('/sign-in');
   }, []);
 }
