@@ -2,7 +2,14 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import union from 'lodash/union';
 import without from 'lodash/without';
 
-import { apiClient, type Page, type PagedQuery, type Schemas, usePagedQuery } from '@/api';
+import {
+  apiClient,
+  type Page,
+  type PagedQuery,
+  restartQueries,
+  type Schemas,
+  usePagedQuery,
+} from '@/api';
 import { useFetchWithCatalog } from '@/features/catalog';
 import { PERSONAL_KEY, useIsSignedIn } from '@/features/session';
 import { useToast } from '@/ui';
@@ -71,7 +78,7 @@ export function useSetFavouriteMutation() {
     onSettled() {
       // An earlier refetch would overwrite the changes that are still queued.
       const isLastChange = queryClient.isMutating({ mutationKey: favouriteKeys.all }) === 1;
-      if (isLastChange) void queryClient.invalidateQueries({ queryKey: favouriteKeys.all });
+      if (isLastChange) void restartQueries(queryClient, favouriteKeys.all);
     },
   });
 }

@@ -1,14 +1,14 @@
+import { View } from 'react-native';
+
 import type { Schemas } from '@/api';
-import { catalogStrings } from '@/i18n/catalog';
+import { AdvertiserIdentity } from '@/features/ads';
 import { commonStrings } from '@/i18n/common';
-import { isolateText } from '@/i18n/format';
 import { safetyStrings } from '@/i18n/safety';
 import { goToMarketplace } from '@/lib/navigation';
 import {
   Button,
   EmptyState,
   ListGroup,
-  ListRow,
   QueryPlaceholder,
   Screen,
   ScreenHeader,
@@ -31,20 +31,18 @@ function BlockedAdvertiserRow({ advertiser }: { advertiser: Schemas['Advertiser'
   }
 
   return (
-    <ListRow
-      icon={advertiser.kind === 'dealership' ? 'storefront-outline' : 'person-outline'}
-      label={isolateText(advertiser.displayName ?? '')}
-      detail={catalogStrings.advertiserKinds[advertiser.kind ?? 'private']}
-      trailing={
-        <Button
-          variant="tinted"
-          isCompact
-          label={safetyStrings.unblock}
-          isLoading={unblockMutation.isPending}
-          onPress={unblockAdvertiser}
-        />
-      }
-    />
+    <View className="flex-row flex-wrap items-center justify-end gap-2 p-4">
+      <View className="grow basis-48 flex-row">
+        <AdvertiserIdentity advertiser={advertiser} />
+      </View>
+      <Button
+        variant="tinted"
+        isCompact
+        label={safetyStrings.unblock}
+        isLoading={unblockMutation.isPending}
+        onPress={unblockAdvertiser}
+      />
+    </View>
   );
 }
 

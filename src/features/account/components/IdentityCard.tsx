@@ -47,8 +47,10 @@ function UserCard({ user: { displayName, kind, phone } }: { user: User }) {
     >
       <Avatar icon={kind === 'dealership' ? 'storefront' : 'person'} size={64} />
       <View className="flex-1 items-start">
-        <Text variant="heading">{isolateText(displayName ?? accountStrings.completeProfile)}</Text>
-        <Text variant="detail" color="secondary">
+        <Text variant="heading" maxFontSizeMultiplier={1.5}>
+          {isolateText(displayName ?? accountStrings.completeProfile)}
+        </Text>
+        <Text variant="detail" color="secondary" maxFontSizeMultiplier={1.5}>
           {formatPhone(phone)}
         </Text>
         {kind && <Badge label={accountStrings.kinds[kind]} tone="accent" className="mt-1" />}
@@ -58,12 +60,21 @@ function UserCard({ user: { displayName, kind, phone } }: { user: User }) {
   );
 }
 
+/** Has the geometry of UserCard and of the alerts group, which also needs the profile. */
+function ProfileSkeleton() {
+  return (
+    <>
+      <Skeleton className="h-[113px] rounded-xl" />
+      <Skeleton className="mx-1 mb-3 mt-5 h-3.5 w-16 rounded-sm" />
+      <Skeleton className="h-[120px] rounded-xl" />
+    </>
+  );
+}
+
 export function IdentityCard() {
   const isSignedIn = useIsSignedIn();
   const userQuery = useCurrentUserQuery();
   if (!isSignedIn) return <GuestCard />;
   if (userQuery.data) return <UserCard user={userQuery.data} />;
-  return (
-    <QueryPlaceholder query={userQuery} skeleton={<Skeleton className="h-[113px] rounded-xl" />} />
-  );
+  return <QueryPlaceholder query={userQuery} skeleton={<ProfileSkeleton />} />;
 }

@@ -20,7 +20,13 @@ function FactsCard({ ad }: { ad: Ad }) {
           className={`flex-1 items-center border-line px-1 ${index > 0 ? 'border-s' : 'border-s-0'}`}
         >
           <Icon name={icon} size={22} color="accent" />
-          <Text variant="caption" color="muted" align="center" className="mt-1">
+          <Text
+            variant="caption"
+            color="muted"
+            align="center"
+            maxFontSizeMultiplier={1.5}
+            className="mt-1"
+          >
             {label}
           </Text>
           <Text variant="label" align="center" maxFontSizeMultiplier={1.5}>

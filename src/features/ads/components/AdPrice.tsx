@@ -15,7 +15,9 @@ interface AdPriceProps {
 export function AdPrice({ ad: { price, category }, variant }: AdPriceProps) {
   return (
     <View className="shrink flex-row flex-wrap items-center gap-x-1.5">
-      <Text variant={variant}>{price === null ? adStrings.noPrice : formatPrice(price)}</Text>
+      <Text variant={variant} maxFontSizeMultiplier={1.5}>
+        {price === null ? adStrings.noPrice : formatPrice(price)}
+      </Text>
       {price !== null && category === 'property' && (
         <Text variant="detail" color="muted" className="pt-1">
           {adStrings.perMonth}

@@ -47,10 +47,18 @@ export function SignInLayout({ title, subtitle, children }: PropsWithChildren<Si
           </View>
           <View className="px-5">
             {!isShortWindow && <BrandMark size={84} color="white" backgroundColor="brand" />}
-            <Text role="heading" variant="display" color="white" className="mt-2">
+            <Text
+              role="heading"
+              variant="display"
+              color="white"
+              maxFontSizeMultiplier={1.3}
+              className="mt-2"
+            >
               {title}
             </Text>
-            <Text color="white">{subtitle}</Text>
+            <Text color="white" maxFontSizeMultiplier={1.5}>
+              {subtitle}
+            </Text>
           </View>
         </LinearGradient>
         <View
