@@ -12,7 +12,7 @@ import {
 import { buildKia, CAR_PHOTO_PATHS, saveKiaSearch, test } from './support/advertiser';
 import { publishAd } from './support/api';
 import { failRequests, openApp, setOffline, stallRequests } from './support/app';
-import { captureScreen } from './support/capture';
+import { captureScreen, captureWhenVisible } from './support/capture';
 import { generateVideo } from './support/videos';
 
 function scrollToText(page: Page, text: string) {
@@ -24,8 +24,7 @@ function scrollToText(page: Page, text: string) {
 
 test('guest', async ({ page }) => {
   await openApp(page, '/ads/new');
-  await expect(page.getByText('انشر إعلانك في دقيقة')).toBeVisible();
-  await captureScreen(page, 'ad-editor-guest');
+  await captureWhenVisible(page, 'انشر إعلانك في دقيقة', 'ad-editor-guest');
 });
 
 test('empty, denied and offline', async ({ page, advertiser }) => {
@@ -51,8 +50,7 @@ test('uploads', async ({ page, advertiser }) => {
   await expect(page.getByRole('button', { name: 'أعد الرفع' })).toBeVisible();
   await page.route(UPLOAD_URL_PATTERN, () => {});
   await attachMedia(page, [...CAR_PHOTO_PATHS.slice(4, 5), await generateVideo(130)]);
-  await expect(page.getByText('مدة الفيديو 2:10')).toBeVisible();
-  await captureScreen(page, 'ad-editor-uploads');
+  await captureWhenVisible(page, 'مدة الفيديو 2:10', 'ad-editor-uploads');
 
   await page.getByRole('button', { name: 'الصورة 2' }).click();
   await captureScreen(page, 'ad-editor-media-menu');
@@ -108,8 +106,7 @@ test('from the price to the confirmation', async ({ page, advertiser, createTemp
 
   await getPublishButton(page).click();
   await expectPublished(page);
-  await expect(page.getByText('وصل إلى 3 طلبات')).toBeVisible();
-  await captureScreen(page, 'ad-editor-published');
+  await captureWhenVisible(page, 'وصل إلى 3 طلبات', 'ad-editor-published');
 });
 
 test('editing a published ad', async ({ page, advertiser }) => {

@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { APARTMENT, createUser, DEMO_SEEKER_PHONE, publishAd, signIn } from './support/api';
 import { failRequests, openApp, stallRequests } from './support/app';
-import { captureScreen } from './support/capture';
+import { captureScreen, captureWhenVisible } from './support/capture';
 import { getVisibleCards } from './support/marketplace';
 import {
   createSearch,
@@ -42,14 +42,12 @@ test('a push, the inbox and a new result', async ({ page }) => {
 
 test('the inbox of a guest', async ({ page }) => {
   await openApp(page, '/alerts');
-  await expect(page.getByText('بشائرك تصل إلى هنا')).toBeVisible();
-  await captureScreen(page, 'inbox-guest');
+  await captureWhenVisible(page, 'بشائرك تصل إلى هنا', 'inbox-guest');
 });
 
 test('the inbox without alerts', async ({ page }) => {
   await openApp(page, '/alerts', await createUser());
-  await expect(page.getByText('لا بشائر حتى الآن')).toBeVisible();
-  await captureScreen(page, 'inbox-empty');
+  await captureWhenVisible(page, 'لا بشائر حتى الآن', 'inbox-empty');
 });
 
 test('the inbox while loading', async ({ page }) => {
@@ -62,8 +60,7 @@ test('the inbox while loading', async ({ page }) => {
 test('the inbox after an error', async ({ page }) => {
   await failRequests(page, '/alerts');
   await openApp(page, '/alerts', await createUser());
-  await expect(page.getByText('تعذّر التحميل')).toBeVisible();
-  await captureScreen(page, 'inbox-error');
+  await captureWhenVisible(page, 'تعذّر التحميل', 'inbox-error');
 });
 
 test('Notification Settings', async ({ page }) => {
@@ -72,8 +69,7 @@ test('Notification Settings', async ({ page }) => {
   await createSearch(user, { category: 'car', makeId: 'mazda', yearMin: 2020, alertsOn: false });
   await openApp(page, '/settings/notifications', user);
   await page.getByRole('button', { name: 'اسمح بالتنبيهات' }).click();
-  await expect(page.getByText('إذن الهاتف')).toBeVisible();
-  await captureScreen(page, 'notification-settings');
+  await captureWhenVisible(page, 'إذن الهاتف', 'notification-settings');
 
   await page.getByRole('button', { name: /^يبدأ/ }).click();
   await captureScreen(page, 'notification-settings-time');

@@ -6,7 +6,7 @@ import { API_URL } from './support/addresses';
 import { buildKia, CAR_PHOTO_PATHS, saveKiaSearch, test } from './support/advertiser';
 import { DEMO_DEALERSHIP_PHONE, publishAd, signIn } from './support/api';
 import { failRequests, openApp, setOffline, stallRequests } from './support/app';
-import { captureScreen } from './support/capture';
+import { captureScreen, captureWhenVisible } from './support/capture';
 
 /** Changes the first rows into states that only time or a moderator produces. */
 async function overrideOwnAds(page: Page, overrides: Partial<Schemas['OwnAd']>[]) {
@@ -35,8 +35,7 @@ test('My Ads of a dealership', async ({ page }) => {
 
   await page.getByRole('button', { name: 'ابحث برقم الإعلان' }).click();
   await page.getByRole('textbox', { name: 'ابحث برقم الإعلان' }).fill('99');
-  await expect(page.getByText('ما لقينا إعلاناً بهذا الرقم')).toBeVisible();
-  await captureScreen(page, 'my-ads-no-results');
+  await captureWhenVisible(page, 'ما لقينا إعلاناً بهذا الرقم', 'my-ads-no-results');
 
   await page.getByRole('button', { name: 'اعرض كل إعلاناتي' }).click();
   await setOffline(page, true);
@@ -87,8 +86,7 @@ test('Ad Stats of a dealership', async ({ page }) => {
   await openDealershipAds(page);
   await page.getByRole('radio', { name: 'منشور' }).click();
   await page.getByRole('button', { name: 'الإحصاءات' }).last().click();
-  await expect(page.getByText('مشاهدات آخر 7 أيام')).toBeVisible();
-  await captureScreen(page, 'ad-stats');
+  await captureWhenVisible(page, 'مشاهدات آخر 7 أيام', 'ad-stats');
 });
 
 test('Ad Stats of a new ad with demand', async ({ page, advertiser, createTemporaryUser }) => {
@@ -104,6 +102,5 @@ test('Ad Stats of a new ad with demand', async ({ page, advertiser, createTempor
 
 test('Ad Stats of a missing ad', async ({ page, advertiser }) => {
   await openApp(page, '/ads/1/stats', advertiser);
-  await expect(page.getByText('هذا الإعلان لم يعد متاحاً')).toBeVisible();
-  await captureScreen(page, 'ad-stats-missing');
+  await captureWhenVisible(page, 'هذا الإعلان لم يعد متاحاً', 'ad-stats-missing');
 });

@@ -4,7 +4,7 @@ import type { Schemas } from '@/api/types';
 
 import { createUser, guestApi, type TestUser } from './support/api';
 import { failRequests, openApp, setOffline, stallRequests } from './support/app';
-import { captureScreen } from './support/capture';
+import { captureScreen, captureWhenVisible } from './support/capture';
 import { getVisibleCards } from './support/marketplace';
 import { createSearch, getSearchCard, HAWALLI_SEARCH } from './support/searches';
 
@@ -19,10 +19,6 @@ const LONGEST_SEARCH: Schemas['SearchInput'] = {
   maxMileageKm: 2_000_000,
 };
 
-async function waitForText(page: Page, text: string | RegExp): Promise<void> {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-}
-
 async function createUserAtLimit(): Promise<TestUser> {
   const user = await createUser();
   for (let maxPrice = 1; maxPrice <= 20; maxPrice += 1) {
@@ -33,8 +29,7 @@ async function createUserAtLimit(): Promise<TestUser> {
 
 test('My Searches of a guest', async ({ page }) => {
   await openApp(page, '/my-searches');
-  await waitForText(page, 'أنشئ طلبك الأول');
-  await captureScreen(page, 'my-searches-guest');
+  await captureWhenVisible(page, 'أنشئ طلبك الأول', 'my-searches-guest');
 });
 
 test('My Searches with the longest text, its menu, and offline', async ({ page }) => {
@@ -42,8 +37,7 @@ test('My Searches with the longest text, its menu, and offline', async ({ page }
   await createSearch(user, { ...HAWALLI_SEARCH, alertsOn: false });
   await createSearch(user, LONGEST_SEARCH);
   await openApp(page, '/my-searches', user);
-  await waitForText(page, 'لاندكروزر');
-  await captureScreen(page, 'my-searches-longest');
+  await captureWhenVisible(page, 'لاندكروزر', 'my-searches-longest');
 
   await page
     .getByRole('button', { name: /^خيارات/ })
@@ -62,8 +56,7 @@ test('My Searches with the longest text, its menu, and offline', async ({ page }
 
 test('My Searches without searches', async ({ page }) => {
   await openApp(page, '/my-searches', await createUser());
-  await waitForText(page, 'أنشئ طلبك الأول');
-  await captureScreen(page, 'my-searches-empty');
+  await captureWhenVisible(page, 'أنشئ طلبك الأول', 'my-searches-empty');
 });
 
 test('My Searches while loading', async ({ page }) => {
@@ -76,37 +69,43 @@ test('My Searches while loading', async ({ page }) => {
 test('My Searches after an error', async ({ page }) => {
   await failRequests(page, '/searches');
   await openApp(page, '/my-searches', await createUser());
-  await waitForText(page, 'تعذّر التحميل');
-  await captureScreen(page, 'my-searches-error');
+  await captureWhenVisible(page, 'تعذّر التحميل', 'my-searches-error');
 });
 
 test('Search Editor', async ({ page }) => {
   await openApp(page, '/searches/new');
-  await waitForText(page, 'قلها مرة واحدة');
-  await captureScreen(page, 'search-editor-empty');
+  await captureWhenVisible(page, 'قلها مرة واحدة', 'search-editor-empty');
 
   await page.getByRole('button', { name: 'احفظ وبشّرني' }).click();
-  await waitForText(page, 'اختر نوع العقار');
-  await captureScreen(page, 'search-editor-invalid');
+  await captureWhenVisible(page, 'اختر نوع العقار', 'search-editor-invalid');
 
   const sentenceField = page.getByRole('textbox', { name: 'طلبك في جملة' });
   await sentenceField.fill('أبي شقة غرفتين بالسالمية أو الجابرية ما تتعدى ٤٠٠');
   await page.getByRole('button', { name: 'عبّئ الطلب' }).click();
-  await waitForText(page, /مطابق\S* الآن/);
-  await captureScreen(page, 'search-editor-property');
+  await captureWhenVisible(page, /مطابق\S* الآن/, 'search-editor-property');
   await page.getByRole('radio', { name: '10' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'search-editor-rooms');
 
   await sentenceField.fill('لاندكروزر ٢٠١٨ وفوق بـ ١٥ ألف بفتحة سقف');
   await page.getByRole('button', { name: 'عبّئ الطلب' }).click();
-  await waitForText(page, 'ما فهمنا:');
-  await captureScreen(page, 'search-editor-car');
+  await captureWhenVisible(page, 'ما فهمنا:', 'search-editor-car');
+});
+
+test('Search Editor with a saved search and unsaved changes', async ({ page }) => {
+  const user = await createUser();
+  const search = await createSearch(user, LONGEST_SEARCH);
+  await openApp(page, `/searches/${search.id}/edit`, user);
+  await page.getByRole('textbox', { name: 'إلى سنة' }).fill('1979');
+  await page.getByRole('button', { name: 'أضف أو غيّر' }).focus();
+  await captureScreen(page, 'search-editor-longest');
+
+  await page.getByRole('button', { name: 'رجوع' }).click();
+  await captureWhenVisible(page, 'تخرج بدون حفظ؟', 'search-editor-discard');
 });
 
 test('Search Editor at the limit', async ({ page }) => {
   await openApp(page, '/searches/new', await createUserAtLimit());
-  await waitForText(page, 'الحد الأعلى');
-  await captureScreen(page, 'search-editor-limit');
+  await captureWhenVisible(page, 'الحد الأقصى', 'search-editor-limit');
 });
 
 test('Results', async ({ page }) => {
@@ -124,8 +123,7 @@ test('Results without ads', async ({ page }) => {
   const user = await createUser();
   const search = await createSearch(user, LONGEST_SEARCH);
   await openApp(page, `/searches/${search.id}`, user);
-  await waitForText(page, 'لا إعلان مطابق حتى الآن');
-  await captureScreen(page, 'results-empty');
+  await captureWhenVisible(page, 'لا إعلان مطابق حتى الآن', 'results-empty');
 });
 
 test('Results while loading', async ({ page }) => {
@@ -133,8 +131,7 @@ test('Results while loading', async ({ page }) => {
   const search = await createSearch(user, HAWALLI_SEARCH);
   await stallRequests(page, `/searches/${search.id}/results`);
   await openApp(page, `/searches/${search.id}`, user);
-  await waitForText(page, 'قريب من طلبك');
-  await captureScreen(page, 'results-loading');
+  await captureWhenVisible(page, 'قريب من طلبك', 'results-loading');
 });
 
 test('Results after an error', async ({ page }) => {
@@ -142,21 +139,19 @@ test('Results after an error', async ({ page }) => {
   const search = await createSearch(user, HAWALLI_SEARCH);
   await failRequests(page, `/searches/${search.id}/results`);
   await openApp(page, `/searches/${search.id}`, user);
-  await waitForText(page, 'تعذّر التحميل');
-  await captureScreen(page, 'results-error');
+  await captureWhenVisible(page, 'تعذّر التحميل', 'results-error');
 });
 
 test('Results of a deleted search', async ({ page }) => {
   await openApp(page, '/searches/0', await createUser());
-  await waitForText(page, 'هذا الطلب غير موجود');
-  await captureScreen(page, 'results-missing');
+  await captureWhenVisible(page, 'هذا الطلب غير موجود', 'results-missing');
 });
 
 async function openSimilarSearch(page: Page, user: TestUser): Promise<void> {
   const [ad] = (await guestApi.get('/ads', { params: { category: 'car' } })).data.items;
   await openApp(page, `/ads/${ad.id}`, user);
   await page.getByRole('button', { name: /مشابه/ }).first().click();
-  await waitForText(page, /مطابق\S* الآن/);
+  await expect(page.getByText(/مطابق\S* الآن/)).toBeVisible();
 }
 
 test('Search for similar', async ({ page }) => {
@@ -164,8 +159,7 @@ test('Search for similar', async ({ page }) => {
   await captureScreen(page, 'similar-search');
 
   await page.getByRole('button', { name: 'أضف إلى طلباتي' }).click();
-  await waitForText(page, 'أضفناه إلى طلباتك');
-  await captureScreen(page, 'similar-search-added');
+  await captureWhenVisible(page, 'أضفناه إلى طلباتك', 'similar-search-added');
 });
 
 test('Search for similar at the limit', async ({ page }) => {

@@ -35,14 +35,15 @@ export const mySearchesStrings = {
   alertsTurnedOff: 'أوقفنا تنبيه هذا الطلب',
   delete: 'حذف الطلب',
   deleteTitle: 'تحذف هذا الطلب؟',
-  deleteMessage: (summary: string) => `لن نبحث لك بعد الآن عن ${summary}.`,
+  deleteMessage: (summary: string) => `سنوقف البحث عن ${summary}.`,
+  deleteConfirm: 'احذف الطلب',
   deleted: 'حذفنا الطلب',
   usage: (count: number, maxCount: number) => `طلباتك: ${count} من ${maxCount}`,
-  limitTitle: (maxCount: number) => `عندك ${maxCount} طلباً، وهو الحد الأعلى`,
+  limitTitle: (maxCount: number) => `عندك ${maxCount} طلباً، وهو الحد الأقصى`,
   limitMessage: 'احذف طلباً لم تعد تحتاجه، أو عدّله ليناسب ما تبحث عنه الآن.',
   manage: 'افتح طلباتي',
   missingTitle: 'هذا الطلب غير موجود',
-  missingMessage: 'ربما حذفته. تجد بقية طلباتك كما هي.',
+  missingMessage: 'يمكن حذفته من قبل. بقية طلباتك كما هي.',
   signInTitle: 'طلباتك في حسابك',
   signInMessage: 'سجّل الدخول لترى طلباتك والإعلانات التي تطابقها.',
 };
@@ -51,7 +52,7 @@ export const searchEditorStrings = {
   newTitle: 'طلب جديد',
   editTitle: 'تعديل الطلب',
   create: 'احفظ وبشّرني',
-  update: 'احفظ التعديل',
+  update: 'احفظ التعديلات',
   created: 'حفظنا طلبك',
   updated: 'عدّلنا طلبك',
   alreadySaved: 'هذا الطلب محفوظ عندك من قبل',
@@ -70,7 +71,7 @@ export const searchEditorStrings = {
   propertyTypeRequired: 'اختر نوع العقار',
   locationRequired: 'اختر منطقة أو محافظة واحدة على الأقل',
   criterionRequired: 'اختر ماركة، أو حدّد شرطاً آخر واحداً على الأقل',
-  yearRangeReversed: 'لا تسبق سنة البداية',
+  yearRangeReversed: 'اكتب سنة البداية أو بعدها',
 };
 
 export const sentenceStrings = {
@@ -78,8 +79,8 @@ export const sentenceStrings = {
   subtitle: 'اكتب طلبك بكلامك ونعبّئه لك',
   label: 'طلبك في جملة',
   placeholders: {
-    property: 'شقة غرفتين بالسالمية بحدود 400',
-    car: 'لاندكروزر 2018 وفوق بـ 15 ألف',
+    property: 'مثلاً: شقة غرفتين بالسالمية بحدود 400',
+    car: 'مثلاً: لاندكروزر 2018 وفوق بـ 15 ألف',
   },
   submit: 'عبّئ الطلب',
   understood: 'عبّأنا الطلب من جملتك. راجعه ثم احفظه.',
@@ -89,7 +90,7 @@ export const sentenceStrings = {
 };
 
 export const liveCountStrings = {
-  hint: 'حدّد طلبك لنريك كم إعلاناً يطابقه الآن',
+  hint: 'حدّد طلبك لترى كم إعلاناً يطابقه',
   counting: 'نعدّ الإعلانات المطابقة…',
   unavailable: 'تعذّر عدّ الإعلانات الآن',
   matches: (count: number) =>

@@ -87,13 +87,29 @@ test('returning to the foreground shows what changed meanwhile', async () => {
   expect(await screen.findByText('4 جديد')).toBeOnTheScreen();
 });
 
-test('the end of a session dismisses its notifications and closes its socket', async () => {
+describe('the end of a session', () => {
+  async function revokeSession() {
+    const { pushGateway } = await renderWithPermission();
+    mockErrorResponse('get', '/searches', 401, { code: 'unauthenticated' });
+    emitAlertsChanged();
+    return pushGateway;
+  }
+
+  test('dismisses its notifications', async () => {
+    const pushGateway = await revokeSession();
+
+    await waitFor(() => expect(pushGateway.dismissAll).toHaveBeenCalled());
+  });
+
+  test('closes its socket', async () => {
+    await revokeSession();
+
+    await waitFor(() => expect(openSockets.size).toBe(0));
+  });
+});
+
+test('a running session keeps its notifications', async () => {
   const { pushGateway } = await renderWithPermission();
+
   expect(pushGateway.dismissAll).not.toHaveBeenCalled();
-  mockErrorResponse('get', '/searches', 401, { code: 'unauthenticated' });
-
-  emitAlertsChanged();
-
-  await waitFor(() => expect(pushGateway.dismissAll).toHaveBeenCalled());
-  expect(openSockets.size).toBe(0);
 });

@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { apiClient, type Schemas, usePagedQuery } from '@/api';
+import { useFetchWithCatalog } from '@/features/catalog';
 import { PERSONAL_KEY } from '@/features/session';
 
 export const alertKeys = {
@@ -10,10 +11,11 @@ export const alertKeys = {
 };
 
 export function useInboxQuery() {
+  const fetchWithCatalog = useFetchWithCatalog();
   return usePagedQuery({
     queryKey: alertKeys.inbox,
-    fetchPage: async (cursor, signal) =>
-      (await apiClient.get<Schemas['AlertPage']>('/alerts', { params: { cursor }, signal })).data,
+    fetchPage: (cursor, signal) =>
+      fetchWithCatalog<Schemas['AlertPage']>('/alerts', { params: { cursor }, signal }),
     staleTime: 0,
   });
 }

@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildAd } from '@/testing/adFixtures';
+import { pressButton } from '@/testing/interactions';
 import { mockErrorResponse, mockResponse } from '@/testing/mockServer';
 import { renderApp } from '@/testing/renderApp';
 
@@ -35,8 +36,8 @@ test('an applied price can be undone', async () => {
   const updates = mockResponse('patch', '/ads/10', buildAd({ price: 350 }));
   openStats();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'خفّض إلى 350 د.ك' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'تراجع' }));
+  await pressButton('خفّض إلى 350 د.ك');
+  await pressButton('تراجع');
 
   await waitFor(() =>
     expect(updates.map(({ body }) => body)).toEqual([{ price: 350 }, { price: 380 }]),

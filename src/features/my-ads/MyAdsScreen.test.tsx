@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildAd } from '@/testing/adFixtures';
+import { pressButton } from '@/testing/interactions';
 import { mockErrorResponse, mockNetworkFailure, mockResponse } from '@/testing/mockServer';
 import { renderApp } from '@/testing/renderApp';
 
@@ -25,7 +26,7 @@ function openMyAds() {
 test('a guest who adds an ad is sent to Sign-in', async () => {
   const { getPathname } = renderApp('/my-ads');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'أضف إعلاناً' }));
+  await pressButton('أضف إعلاناً');
 
   await waitFor(() => expect(getPathname()).toBe('/sign-in'));
 });
@@ -68,7 +69,7 @@ test('a failed pause is reported, and the ad stays active', async () => {
   mockNetworkFailure('post', '/ads/10/pause');
   openMyAds();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'إيقاف' }));
+  await pressButton('إيقاف');
 
   expect(await screen.findByText(/لا يوجد اتصال/)).toBeOnTheScreen();
   expect(screen.getByTestId('own-ad-card')).toHaveTextContent(/منشور/);
@@ -86,7 +87,7 @@ test('a state filter is sent to the server', async () => {
 test('a reference number is read in Arabic digits', async () => {
   const requests = mockOwnAd();
   openMyAds();
-  fireEvent.press(await screen.findByRole('button', { name: 'ابحث برقم الإعلان' }));
+  await pressButton('ابحث برقم الإعلان');
 
   fireEvent.changeText(screen.getByLabelText('ابحث برقم الإعلان'), '#١٠٠٠١٠');
 

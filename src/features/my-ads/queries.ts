@@ -10,6 +10,7 @@ import {
   usePagedQuery,
 } from '@/api';
 import { type Ad, adKeys, getAdPath } from '@/features/ads';
+import { useFetchWithCatalog } from '@/features/catalog';
 import { PERSONAL_KEY } from '@/features/session';
 
 export type OwnAd = Schemas['OwnAd'];
@@ -28,10 +29,11 @@ const ownAdKeys = {
 };
 
 export function useOwnAdsQuery(filter: OwnAdFilter): PagedQuery<OwnAd> {
+  const fetchWithCatalog = useFetchWithCatalog();
   return usePagedQuery({
     queryKey: ownAdKeys.list(filter),
-    fetchPage: async (cursor, signal) =>
-      (await apiClient.get<Page<OwnAd>>('/me/ads', { params: { ...filter, cursor }, signal })).data,
+    fetchPage: (cursor, signal) =>
+      fetchWithCatalog<Page<OwnAd>>('/me/ads', { params: { ...filter, cursor }, signal }),
   });
 }
 

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/testing/fakeServices';
 import { userFixture } from '@/testing/fixtures';
+import { pressButton } from '@/testing/interactions';
 import { mockErrorResponse, mockNetworkFailure, mockResponse } from '@/testing/mockServer';
 import { renderApp } from '@/testing/renderApp';
 import { buildSearch } from '@/testing/searchFixtures';
@@ -13,7 +14,7 @@ function renderMySearches(searches = [buildSearch()], services = createFakeServi
 
 async function chooseMenuAction(name: string) {
   fireEvent(await screen.findByTestId('search-card'), 'longPress');
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await pressButton(name);
 }
 
 test('the tab shows the total of the badges', async () => {
@@ -36,7 +37,7 @@ test('a failed deletion shows the cause and keeps the card', async () => {
   renderMySearches();
 
   await chooseMenuAction('حذف الطلب');
-  fireEvent.press(await screen.findByRole('button', { name: 'حذف' }));
+  await pressButton('احذف الطلب');
 
   expect(await screen.findByText(/لا يوجد اتصال/)).toBeOnTheScreen();
   expect(screen.getByTestId('search-card', { includeHiddenElements: true })).toBeOnTheScreen();
@@ -46,7 +47,7 @@ test('a phone that was never asked is offered the permission', async () => {
   const requests = mockResponse('put', '/me/push-token');
   renderMySearches();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'اسمح بالتنبيهات' }));
+  await pressButton('اسمح بالتنبيهات');
 
   await waitFor(() => expect(screen.queryByText('التنبيهات متوقفة')).toBeNull());
   await waitFor(() => expect(requests).toHaveLength(1));
@@ -57,7 +58,7 @@ test('a denied permission links to the system settings', async () => {
   services.pushGateway.permission = 'denied';
   renderMySearches([buildSearch()], services);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'افتح الإعدادات' }));
+  await pressButton('افتح الإعدادات');
 
   expect(services.linkOpener.openSystemSettings).toHaveBeenCalled();
 });
@@ -74,7 +75,7 @@ test('deleting a search that another device has deleted succeeds', async () => {
   renderMySearches();
 
   await chooseMenuAction('حذف الطلب');
-  fireEvent.press(await screen.findByRole('button', { name: 'حذف' }));
+  await pressButton('احذف الطلب');
 
   expect(await screen.findByText('حذفنا الطلب')).toBeOnTheScreen();
 });

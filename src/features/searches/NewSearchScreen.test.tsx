@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { http } from 'msw';
 
+import { pressButton } from '@/testing/interactions';
 import { mockNetworkFailure, mockResponse, mockServer, TEST_API_URL } from '@/testing/mockServer';
 import { renderApp } from '@/testing/renderApp';
 import {
@@ -19,12 +20,12 @@ function renderEditor(criteria: Partial<SearchCriteria> = {}, isSignedIn = true)
 }
 
 async function pressSave() {
-  fireEvent.press(await screen.findByRole('button', { name: 'احفظ وبشّرني' }));
+  await pressButton('احفظ وبشّرني');
 }
 
 async function submitSentence(text: string) {
   fireEvent.changeText(await screen.findByLabelText('طلبك في جملة'), text);
-  fireEvent.press(screen.getByRole('button', { name: 'عبّئ الطلب' }));
+  await pressButton('عبّئ الطلب');
 }
 
 function mockCreation() {
@@ -94,7 +95,7 @@ test('the limit of 20 searches is explained in place of the form', async () => {
   mockResponse('get', '/searches', { items: buildSearches(20) });
   renderEditor();
 
-  expect(await screen.findByText('عندك 20 طلباً، وهو الحد الأعلى')).toBeOnTheScreen();
+  expect(await screen.findByText('عندك 20 طلباً، وهو الحد الأقصى')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'احفظ وبشّرني' })).toBeNull();
 });
 
@@ -129,7 +130,7 @@ test('leaving with a typed sentence asks first', async () => {
   renderEditor();
   fireEvent.changeText(await screen.findByLabelText('طلبك في جملة'), 'شقة بالسالمية');
 
-  fireEvent.press(screen.getByRole('button', { name: 'رجوع' }));
+  await pressButton('رجوع');
 
   expect(await screen.findByText('تخرج بدون حفظ؟')).toBeOnTheScreen();
 });

@@ -17,6 +17,10 @@ const nearMatches = {
   nextCursor: null,
 };
 
+function emitAlertsChanged() {
+  act(() => openSockets.forEach((socket) => socket.receiveEvent('alerts_changed')));
+}
+
 function renderResults(searchId = '7') {
   mockResponse('get', '/searches', { items: [buildSearch()] });
   return renderApp(`/searches/${searchId}`, { isSignedIn: true });
@@ -59,7 +63,7 @@ test('a new ad keeps its mark after the badge is reset', async () => {
   await waitFor(() => expect(openRequests).toHaveLength(1));
 
   mockResponse('get', RESULTS_PATH, buildResults({ matches, nearMatches }));
-  act(() => openSockets.forEach((socket) => socket.receiveEvent('alerts_changed')));
+  emitAlertsChanged();
 
   await screen.findByRole('tab', { name: 'قريب من طلبك (1)' });
   expect(screen.getAllByText('جديد')).toHaveLength(1);
@@ -98,7 +102,7 @@ test('a first match does not replace the near matches that the user is reading',
   await screen.findByText('الإيجار أعلى من حدّك بـ 30 د.ك');
 
   mockResponse('get', RESULTS_PATH, buildResults({ matches, nearMatches }));
-  act(() => openSockets.forEach((socket) => socket.receiveEvent('alerts_changed')));
+  emitAlertsChanged();
 
   expect(await screen.findByRole('tab', { name: 'مطابق (2)' })).not.toBeSelected();
 });

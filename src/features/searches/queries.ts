@@ -9,6 +9,7 @@ import { HttpStatusCode } from 'axios';
 import sumBy from 'lodash/sumBy';
 
 import { apiClient, deleteIfExists, limits, restartQueries, type Schemas } from '@/api';
+import { useFetchWithCatalog } from '@/features/catalog';
 import { useRequestPushPermission } from '@/features/push';
 import { PERSONAL_KEY, useIsSignedIn } from '@/features/session';
 
@@ -23,10 +24,11 @@ export const searchKeys = {
 };
 
 export function useSearchesQuery() {
+  const fetchWithCatalog = useFetchWithCatalog();
   return useQuery({
     queryKey: searchKeys.list,
     queryFn: async ({ signal }) =>
-      (await apiClient.get<Schemas['SavedSearchList']>('/searches', { signal })).data.items,
+      (await fetchWithCatalog<Schemas['SavedSearchList']>('/searches', { signal })).items,
     enabled: useIsSignedIn(),
     refetchOnWindowFocus: 'always',
     meta: { isEssential: true },

@@ -17,7 +17,7 @@ export function LocationsField({ placeholder }: { placeholder: string }) {
   const { field, fieldState } = useController<SearchFormValues, 'locations'>({ name: 'locations' });
   const fieldProps = {
     label: searchEditorStrings.locations,
-    note: catalogStrings.locationLimit(limits.maxLocationsPerSearch),
+    hint: catalogStrings.locationLimit(limits.maxLocationsPerSearch),
     error: fieldState.error?.message,
   };
 

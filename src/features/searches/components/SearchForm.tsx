@@ -21,6 +21,9 @@ import { LiveCount } from './LiveCount';
 import { PropertySearchFields } from './PropertySearchFields';
 import { SentenceField } from './SentenceField';
 
+// The default category comes first, as in the Ad Editor. Marketplace's order follows its swipe.
+const EDITOR_CATEGORY_OPTIONS = [...CATEGORY_OPTIONS].reverse();
+
 function FormLiveCount() {
   const values = useDebouncedValue(useWatch<SearchFormValues>());
   const { data: criteria } = draftCriteriaSchema.safeParse(values);
@@ -93,7 +96,7 @@ export function SearchForm(props: SearchFormProps) {
         />
         <SegmentedControl
           label={catalogStrings.fields.category}
-          options={CATEGORY_OPTIONS}
+          options={EDITOR_CATEGORY_OPTIONS}
           value={category}
           onChange={(newCategory) => form.setValue('category', newCategory, { shouldDirty: true })}
         />

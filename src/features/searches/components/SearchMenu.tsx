@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { useCatalog } from '@/features/catalog';
-import { commonStrings } from '@/i18n/common';
 import { mySearchesStrings } from '@/i18n/searches';
 import { ConfirmSheet, MenuSheet, useToast } from '@/ui';
 
@@ -77,7 +76,7 @@ export function SearchMenu({ search, isOpen, onClose, onDeleted }: SearchMenuPro
         onClose={() => setIsConfirmingDeletion(false)}
         title={mySearchesStrings.deleteTitle}
         message={mySearchesStrings.deleteMessage(formatSummarySentence(summary))}
-        confirmLabel={commonStrings.delete}
+        confirmLabel={mySearchesStrings.deleteConfirm}
         onConfirm={deleteSearch}
         isLoading={deletion.isPending}
         isDestructive

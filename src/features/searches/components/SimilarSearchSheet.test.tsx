@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildCarAd } from '@/testing/adFixtures';
+import { pressButton } from '@/testing/interactions';
 import { mockResponse } from '@/testing/mockServer';
 import { renderApp } from '@/testing/renderApp';
 import { buildCarCriteria, buildSearch, buildSearches } from '@/testing/searchFixtures';
@@ -18,12 +19,12 @@ async function openSheet(isSignedIn = true) {
   mockResponse('get', '/ads/10/similar-search', criteria);
   mockResponse('post', '/searches/preview', { matchCount: 1, nearMatchCount: 0 });
   const app = renderApp('/ads/10', { isSignedIn });
-  fireEvent.press(await screen.findByRole('button', { name: /مشابه/ }));
+  await pressButton(/مشابه/);
   return app;
 }
 
 async function pressAdd() {
-  fireEvent.press(await screen.findByRole('button', { name: 'أضف إلى طلباتي' }));
+  await pressButton('أضف إلى طلباتي');
 }
 
 test('one tap adds the derived search', async () => {
@@ -40,7 +41,7 @@ test("a car search can drop the ad's area", async () => {
   const requests = mockResponse('post', '/searches', buildSearch(criteria), 201);
   await openSheet();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'إزالة السالمية' }));
+  await pressButton('إزالة السالمية');
   await pressAdd();
 
   await waitFor(() => expect(requests[0]?.body).toEqual({ ...criteria, areaIds: [] }));
@@ -57,7 +58,7 @@ test('the sheet says when the limit of 20 is reached', async () => {
   mockResponse('get', '/searches', { items: buildSearches(20) });
   await openSheet();
 
-  expect(await screen.findByText('عندك 20 طلباً، وهو الحد الأعلى')).toBeOnTheScreen();
+  expect(await screen.findByText('عندك 20 طلباً، وهو الحد الأقصى')).toBeOnTheScreen();
 });
 
 test('a guest is sent to Sign-in on Add', async () => {
