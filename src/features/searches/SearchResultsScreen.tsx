@@ -28,7 +28,13 @@ function SearchResults({ search }: { search: SavedSearch }) {
           />
         }
       />
-      <Text variant="detail" color="secondary" numberOfLines={2} className="-mt-2 mb-3 pe-4 ps-14">
+      <Text
+        variant="detail"
+        color="secondary"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.5}
+        className="-mt-2 mb-3 pe-4 ps-14"
+      >
         {formatSummaryDetails(summary)}
       </Text>
       {/* Editing the criteria starts a new visit, without the marks of this one. */}
