@@ -23,6 +23,7 @@ export const catalogStrings = {
     formatCount(count, { zero: 'استوديو', one: 'غرفة', two: 'غرفتان', few: 'غرف', other: 'غرفة' }),
   governorate: (name: string) => `محافظة ${name}`,
   wholeGovernorate: (name: string) => `كل محافظة ${name}`,
+  governorateAreas: (name: string) => `مناطق محافظة ${name}`,
   allLocations: 'كل المناطق',
   allMakes: 'كل الماركات',
   allModels: (makeName: string) => `كل طرازات ${makeName}`,

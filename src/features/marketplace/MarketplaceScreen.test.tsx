@@ -52,6 +52,17 @@ test('the studio filter requests 0 rooms', async () => {
   await waitFor(() => expect(requests.at(-1)?.query).toEqual({ category: 'property', rooms: '0' }));
 });
 
+test('a whole governorate is requested by its id', async () => {
+  const requests = await renderList();
+  await pressButton('المنطقة');
+
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'كل محافظة الأحمدي' }));
+
+  await waitFor(() =>
+    expect(requests.at(-1)?.query).toEqual({ category: 'property', governorateId: 'ahmadi' }),
+  );
+});
+
 test('a set filter clears in one tap', async () => {
   await renderList();
   await filterByStudio();

@@ -28,7 +28,7 @@ function CarList({ isModelRequired, value, onChange, onClose }: Omit<CarPickerPr
   function createChoiceRow(label: string, selection: CarSelection): PickerRow {
     return {
       key: `${selection.makeId}/${selection.modelId}`,
-      kind: selection.modelId === null ? 'group' : 'item',
+      kind: 'item',
       label,
       isSelected: selection.makeId === value.makeId && selection.modelId === value.modelId,
       onPress() {

@@ -8,10 +8,12 @@ import { Button, Notice, type SheetProps, TallSheet } from '@/ui';
 import { countLocations, NO_LOCATIONS, toggleArea, toggleGovernorate } from '../locationSelection';
 import { getEntryNames } from '../nameSearch';
 import { useCatalog } from '../queries';
-import type { LocationSelection } from '../types';
+import type { CatalogData, LocationSelection } from '../types';
 import { PickerList, type PickerRow, type SearchableRow } from './PickerList';
 
-const MAX_COUNT = limits.maxLocationsPerSearch;
+type Governorate = CatalogData['governorates'][number];
+
+const MAX_LOCATION_COUNT = limits.maxLocationsPerSearch;
 
 interface LocationPickerProps extends Omit<SheetProps, 'title'> {
   /**
@@ -23,13 +25,17 @@ interface LocationPickerProps extends Omit<SheetProps, 'title'> {
   onChange: (selection: LocationSelection) => void;
 }
 
+function createHeadingRow({ id, nameAr }: Governorate): PickerRow {
+  return { key: `${id}/`, kind: 'heading', label: catalogStrings.governorateAreas(nameAr) };
+}
+
 function LocationList({ mode, value, onChange, onClose }: Omit<LocationPickerProps, 'isOpen'>) {
   const catalog = useCatalog();
   const [isLimitExceeded, setIsLimitExceeded] = useState(false);
   const baseSelection = mode === 'multiple' ? value : NO_LOCATIONS;
 
   function applySelection(selection: LocationSelection) {
-    const isOverLimit = countLocations(selection) > MAX_COUNT;
+    const isOverLimit = countLocations(selection) > MAX_LOCATION_COUNT;
     setIsLimitExceeded(isOverLimit);
     if (isOverLimit) return playErrorHaptic();
     playSelectionHaptic();
@@ -37,32 +43,8 @@ function LocationList({ mode, value, onChange, onClose }: Omit<LocationPickerPro
     if (mode !== 'multiple') onClose();
   }
 
-  const rows: PickerRow[] = [];
-  const searchableRows: SearchableRow[] = [];
-  if (mode === 'single') {
-    rows.push({
-      key: 'all',
-      kind: 'item',
-      label: catalogStrings.allLocations,
-      isSelected: countLocations(value) === 0,
-      onPress: () => applySelection(NO_LOCATIONS),
-    });
-  }
-  for (const governorate of catalog.data.governorates) {
-    const { id, nameAr } = governorate;
-    const heading: PickerRow = {
-      key: id,
-      kind: 'group',
-      label: catalogStrings.governorate(nameAr),
-    };
-    const governorateRow: SearchableRow = {
-      ...heading,
-      label: catalogStrings.wholeGovernorate(nameAr),
-      names: [...getEntryNames(governorate), heading.label],
-      isSelected: value.governorateIds.includes(id),
-      onPress: () => applySelection(toggleGovernorate(catalog, baseSelection, id)),
-    };
-    const areaRows = governorate.areas.map((area): SearchableRow => ({
+  function createAreaRows({ id, areas }: Governorate): SearchableRow[] {
+    return areas.map((area) => ({
       key: `${id}/${area.id}`,
       kind: 'item',
       label: area.nameAr,
@@ -70,10 +52,43 @@ function LocationList({ mode, value, onChange, onClose }: Omit<LocationPickerPro
       isSelected: value.areaIds.includes(area.id),
       onPress: () => applySelection(toggleArea(catalog, baseSelection, area.id)),
     }));
-    rows.push(mode === 'area' ? heading : governorateRow, ...areaRows);
-    if (mode !== 'area') searchableRows.push(governorateRow);
-    searchableRows.push(...areaRows.map((row) => ({ ...row, detail: nameAr })));
   }
+
+  function createGovernorateRow(governorate: Governorate): SearchableRow {
+    const { id, nameAr } = governorate;
+    return {
+      key: id,
+      kind: 'item',
+      label: catalogStrings.wholeGovernorate(nameAr),
+      names: [...getEntryNames(governorate), catalogStrings.governorate(nameAr)],
+      isSelected: value.governorateIds.includes(id),
+      onPress: () => applySelection(toggleGovernorate(catalog, baseSelection, id)),
+    };
+  }
+
+  const { governorates } = catalog.data;
+  const allLocationsRow: PickerRow = {
+    key: 'all',
+    kind: 'item',
+    label: catalogStrings.allLocations,
+    isSelected: countLocations(value) === 0,
+    onPress: () => applySelection(NO_LOCATIONS),
+  };
+  const governorateRows = mode === 'area' ? [] : governorates.map(createGovernorateRow);
+  const rows = [
+    ...(mode === 'single' ? [allLocationsRow] : []),
+    ...governorateRows,
+    ...governorates.flatMap((governorate) => [
+      createHeadingRow(governorate),
+      ...createAreaRows(governorate),
+    ]),
+  ];
+  const searchableRows = [
+    ...governorateRows,
+    ...governorates.flatMap((governorate) =>
+      createAreaRows(governorate).map((row) => ({ ...row, detail: governorate.nameAr })),
+    ),
+  ];
 
   return (
     <PickerList
@@ -84,10 +99,13 @@ function LocationList({ mode, value, onChange, onClose }: Omit<LocationPickerPro
         mode === 'multiple' && (
           <>
             {isLimitExceeded && (
-              <Notice tone="warning" message={catalogStrings.locationLimitReached(MAX_COUNT)} />
+              <Notice
+                tone="warning"
+                message={catalogStrings.locationLimitReached(MAX_LOCATION_COUNT)}
+              />
             )}
             <Button
-              label={catalogStrings.selectionCount(countLocations(value), MAX_COUNT)}
+              label={catalogStrings.selectionCount(countLocations(value), MAX_LOCATION_COUNT)}
               onPress={onClose}
             />
           </>

@@ -24,27 +24,22 @@ export interface PickerRow {
   key: string;
   label: string;
   detail?: string;
-  /** A group covers the rows under it. A submenu opens another list. */
-  kind: 'item' | 'group' | 'submenu';
+  /** An item is selectable, and a submenu opens another list. */
+  kind: 'item' | 'heading' | 'submenu';
   isSelected?: boolean;
-  /** A row without it is a heading. */
   onPress?: () => void;
 }
 
 export type SearchableRow = PickerRow & { names: string[] };
 
 function Row({ label, detail, kind, isSelected = false, onPress }: Omit<PickerRow, 'key'>) {
-  const rowClass = `min-h-[52px] flex-row items-center gap-3 border-b border-line px-4 py-2 ${kind === 'group' ? 'bg-inset' : 'bg-card'}`;
-  const labelText = (
-    <Text
-      variant={kind === 'group' || isSelected ? 'bodyStrong' : 'body'}
-      color={isSelected ? 'accent' : 'primary'}
-      className="flex-1"
-    >
-      {label}
-    </Text>
-  );
-  if (!onPress) return <View className={rowClass}>{labelText}</View>;
+  if (kind === 'heading') {
+    return (
+      <Text role="heading" variant="label" color="secondary" className="bg-inset px-4 py-2">
+        {label}
+      </Text>
+    );
+  }
 
   return (
     <Touchable
@@ -53,15 +48,27 @@ function Row({ label, detail, kind, isSelected = false, onPress }: Omit<PickerRo
       aria-label={label}
       accessibilityHint={detail}
       onPress={onPress}
-      className={rowClass}
+      className="min-h-[52px] flex-row items-center gap-3 border-b border-line px-4 py-2"
     >
-      {labelText}
+      <Text
+        variant={isSelected ? 'bodyStrong' : 'body'}
+        color={isSelected ? 'accent' : 'primary'}
+        className="flex-1"
+      >
+        {label}
+      </Text>
       {detail !== undefined && (
         <Text variant="caption" color="muted">
           {detail}
         </Text>
       )}
-      {isSelected && <Icon name="checkmark-circle" size={22} color="accent" />}
+      {kind === 'item' && (
+        <Icon
+          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+          size={22}
+          color={isSelected ? 'accent' : 'lineStrong'}
+        />
+      )}
       {kind === 'submenu' && <Icon name={directionalIcons.next} size={18} color="muted" />}
     </Touchable>
   );
@@ -80,6 +87,7 @@ interface PickerListProps {
   /** Shown until the user types. */
   rows: PickerRow[];
   searchableRows: SearchableRow[];
+  /** Shown above `rows`, and hidden with them. */
   header?: ReactNode;
   footer?: ReactNode;
 }
@@ -91,6 +99,7 @@ export function PickerList({ searchLabel, rows, searchableRows, header, footer }
   const catalogQuery = useCatalogQuery();
   const paddingBottom = useSheetBottomPadding();
   if (!catalogQuery.data) return <QueryPlaceholder query={catalogQuery} skeleton={rowSkeletons} />;
+  const isSearching = searchText.trim() !== '';
 
   function changeSearchText(text: string) {
     setSearchText(text);
@@ -121,11 +130,11 @@ export function PickerList({ searchLabel, rows, searchableRows, header, footer }
             )
           }
         />
-        {header}
+        {!isSearching && header}
       </View>
       <BottomSheetFlatList<PickerRow>
         ref={listRef}
-        data={searchText.trim() === '' ? rows : searchByName(searchableRows, searchText)}
+        data={isSearching ? searchByName(searchableRows, searchText) : rows}
         keyExtractor={(row) => row.key}
         renderItem={({ item: { key, ...row } }) => <Row key={key} {...row} />}
         initialNumToRender={16}
