@@ -1,5 +1,4 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
@@ -10,7 +9,7 @@ import { QueryProvider } from '@/api/QueryProvider';
 import { AlertListeners } from '@/features/alerts/AlertListeners';
 import { SessionProvider } from '@/features/session';
 import { fontAssets, ThemeProvider } from '@/theme';
-import { ToastProvider } from '@/ui';
+import { SheetHost, ToastProvider } from '@/ui';
 
 import { RootStack } from './RootStack';
 
@@ -29,10 +28,10 @@ export function RootLayout() {
           <QueryProvider>
             <SessionProvider>
               <ToastProvider>
-                <BottomSheetModalProvider>
+                <SheetHost>
                   <RootStack />
                   <AlertListeners />
-                </BottomSheetModalProvider>
+                </SheetHost>
               </ToastProvider>
             </SessionProvider>
           </QueryProvider>

@@ -17,3 +17,12 @@ test('a tab opens its screen', async () => {
 
   await waitFor(() => expect(getPathname()).toBe('/account'));
 });
+
+test('an open sheet hides the screen under it from screen readers', async () => {
+  renderApp('/account', { isSignedIn: true });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'تسجيل الخروج' }));
+
+  await screen.findByRole('button', { name: 'اخرج من حسابي' });
+  expect(screen.queryByRole('tab', { name: 'حسابي' })).toBeNull();
+});

@@ -14,6 +14,7 @@ import { commonStrings } from '@/i18n/common';
 import { GUTTER } from '@/theme';
 
 import { IconButton } from './IconButton';
+import { useRegisterOpenSheet } from './SheetHost';
 import { Text } from './Text';
 import { useBottomInset } from './useBottomClearance';
 import { useScrollToEndOnKeyboard } from './useScrollToEndOnKeyboard';
@@ -71,6 +72,7 @@ function SheetModal({
   const isPresentedRef = useRef(false);
   const topInset = useSafeAreaInsets().top + TOP_MARGIN;
   const { height: windowHeight } = useWindowDimensions();
+  useRegisterOpenSheet(isOpen);
 
   useEffect(() => {
     if (isOpen === isPresentedRef.current) return;

@@ -24,6 +24,7 @@ export { ActionBar, ScrollContent } from './ScrollContent';
 export { SegmentedControl } from './SegmentedControl';
 export { SelectField } from './SelectField';
 export { Sheet, type SheetProps, TallSheet, useSheetBottomPadding } from './Sheet';
+export { SheetHost } from './SheetHost';
 export { Skeleton, SkeletonGroup } from './Skeleton';
 export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
