@@ -1,5 +1,6 @@
 """`python -m dev.disposable_server`: the development server on data that is discarded at exit."""
 
+import logging
 import os
 import signal
 import sys
@@ -21,6 +22,8 @@ def main() -> None:
             run_development_server()
         finally:
             signal.signal(signal.SIGTERM, signal.SIG_IGN)
+            # The worker threads run until the process exits, and fail without the database.
+            logging.disable()
             drop_database(database_url)
 
 
