@@ -37,7 +37,7 @@ from bashirni.moderation import routes as moderation_routes
 from bashirni.operations import commands as operations_commands
 from bashirni.operations import routes as operations_routes
 from bashirni.operations import tasks as operations_tasks
-from bashirni.operations.extension import init_app as register_request_metrics
+from bashirni.operations.request_metrics import register_request_metrics
 from bashirni.pages import app_info_routes as pages_app_info_routes
 from bashirni.pages import routes as pages_routes
 from bashirni.searches import routes as searches_routes

@@ -12,7 +12,7 @@ REQUEST_DURATION = Histogram(
 )
 
 
-def init_app(app: Flask) -> None:
+def register_request_metrics(app: Flask) -> None:
     app.after_request(observe_request_duration)
 
 
