@@ -2,10 +2,10 @@ import { expect, type Page, test } from '@playwright/test';
 
 import type { Schemas } from '@/api/types';
 
-import { createUser, guestApi, type TestUser } from './support/api';
+import { createUser, type TestUser } from './support/api';
 import { failRequests, openApp, setOffline, stallRequests } from './support/app';
 import { captureScreen, captureWhenVisible } from './support/capture';
-import { getVisibleCards } from './support/marketplace';
+import { findDemoAd, getVisibleCards } from './support/marketplace';
 import { createSearch, getSearchCard, HAWALLI_SEARCH } from './support/searches';
 
 const LONGEST_SEARCH: Schemas['SearchInput'] = {
@@ -96,7 +96,8 @@ test('Search Editor with a saved search and unsaved changes', async ({ page }) =
   const search = await createSearch(user, LONGEST_SEARCH);
   await openApp(page, `/searches/${search.id}/edit`, user);
   await page.getByRole('textbox', { name: 'إلى سنة' }).fill('1979');
-  await page.getByRole('button', { name: 'أضف أو غيّر' }).focus();
+  await page.getByRole('textbox', { name: 'إلى سنة' }).blur();
+  await page.getByRole('button', { name: 'أضف أو غيّر' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'search-editor-longest');
 
   await page.getByRole('button', { name: 'رجوع' }).click();
@@ -148,7 +149,7 @@ test('Results of a deleted search', async ({ page }) => {
 });
 
 async function openSimilarSearch(page: Page, user: TestUser): Promise<void> {
-  const [ad] = (await guestApi.get('/ads', { params: { category: 'car' } })).data.items;
+  const ad = await findDemoAd('car', () => true);
   await openApp(page, `/ads/${ad.id}`, user);
   await page.getByRole('button', { name: /مشابه/ }).first().click();
   await expect(page.getByText(/مطابق\S* الآن/)).toBeVisible();

@@ -101,6 +101,16 @@ test('deleting a search from its results returns to My Searches', async ({ page 
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
+test('a double tap on Save is reported as one new search', async ({ page }) => {
+  await openApp(page, '/searches/new', await createUser());
+  await page.getByRole('tab', { name: 'سيارات' }).click();
+  await page.getByRole('textbox', { name: 'أعلى سعر' }).fill('3500');
+
+  await page.getByRole('button', { name: 'احفظ وبشّرني' }).dblclick();
+
+  await expect(page.getByText('حفظنا طلبك')).toBeVisible();
+});
+
 test('a double tap on a card opens its results once', async ({ page }) => {
   const user = await createUser();
   await createSearch(user, HAWALLI_SEARCH);

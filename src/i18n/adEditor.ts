@@ -25,8 +25,8 @@ export const adEditorStrings = {
   waitingForUpload: 'ننتظر اكتمال الرفع',
   publishOffline: 'لا يمكن النشر بدون اتصال. ما كتبته محفوظ.',
   changesSaved: 'حفظنا التعديلات',
-  draftSaved: { server: 'حفظنا المسودة في إعلاناتي', phone: 'حفظنا ما كتبته، وتقدر تكمله لاحقاً' },
-
+  draftSaved: 'حفظنا المسودة في إعلاناتي',
+  draftKeptOnPhone: 'حفظنا ما كتبته، وتقدر تكمله لاحقاً',
   restoredMessage: 'رجّعنا لك ما كتبته آخر مرة.',
   startOver: 'ابدأ من جديد',
   startOverTitle: 'تبدأ من جديد؟',

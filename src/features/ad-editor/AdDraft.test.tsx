@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { activeAd, draftAd, openEditor, typeRent } from '@/testing/adEditor';
 import { createFakeServices } from '@/testing/fakeServices';
 import { pressButton } from '@/testing/interactions';
-import { mockNetworkFailure, mockResponse } from '@/testing/mockServer';
+import { mockErrorResponse, mockNetworkFailure, mockResponse } from '@/testing/mockServer';
 import { renderApp } from '@/testing/renderApp';
 
 import { toFormValues } from './adForm';
@@ -83,10 +83,21 @@ test('a draft that the server did not receive is restored from the phone', async
   mockNetworkFailure('patch', '/ads/10');
   await typeRent('420');
   await pressButton('رجوع');
-  await screen.findByText('حفظنا المسودة في إعلاناتي');
+  await screen.findByText(/حفظنا ما كتبته/);
   unmount();
 
   renderApp('/ads/10/edit', { services });
 
   expect(await screen.findByDisplayValue('420')).toBeOnTheScreen();
+});
+
+test('the end of the session does not report the removed draft as saved', async () => {
+  mockErrorResponse('post', '/ads', 401, { code: 'unauthenticated' });
+  renderApp('/ads/new', { isSignedIn: true });
+  await typeRent('420');
+
+  await pressButton('من الألبوم');
+
+  await screen.findByText('انشر إعلانك في دقيقة');
+  expect(screen.queryByText(/حفظنا/)).toBeNull();
 });

@@ -89,30 +89,32 @@ export class AdDraft {
     this.removeLocalCopy();
   }
 
-  /** Call when the user leaves. Resolves to where a draft was saved, or null when none was. */
-  async close(): Promise<'server' | 'phone' | null> {
+  /** Call when the user leaves. Resolves to whether a changed draft was saved to the server. */
+  async close(): Promise<boolean> {
     if (this.submission) await Promise.allSettled([this.submission]);
-    if (this.isClosed) return null;
+    if (this.isClosed) return false;
     if (this.isPublished) {
       this.removeLocalCopy();
       await this.media.removeUnfinishedItems();
-      return null;
+      return false;
     }
 
     this.isClosed = true;
     this.media.abortUploads();
-    const { drafts } = this.services.storage;
-    // There is no entry when nothing changed, or when the end of the session removed it.
-    const storedDraft = readDraft(drafts, this.entryName);
-    if (storedDraft === null || !hasContent(storedDraft)) return null;
-    if (this.adId === null) return 'phone';
+    if (this.adId === null) return false;
 
+    const { drafts } = this.services.storage;
     releaseNewAdEntry(drafts, this.adId);
-    // After a failed request My Ads still lists the draft, and the phone's copy restores its input.
-    const [{ status }] = await Promise.allSettled([this.saveToServer()]);
-    const isFullySaved = status === 'fulfilled' && this.media.getItems().every(isReady);
-    if (isFullySaved) removeDraft(drafts, this.adId);
-    return 'server';
+    if (!this.hasLocalCopy()) return false;
+    await this.saveToServer();
+    if (this.media.getItems().every(isReady)) removeDraft(drafts, this.adId);
+    return true;
+  }
+
+  /** Whether the phone holds input of this draft, once it is closed. */
+  hasLocalCopy(): boolean {
+    const storedDraft = readDraft(this.services.storage.drafts, this.adId ?? this.entryName);
+    return storedDraft !== null && hasContent(storedDraft);
   }
 
   private async sendSubmission(): Promise<Ad> {

@@ -31,8 +31,10 @@ export function useAdDraft(entryName: string, ad: Ad | null) {
   useEffect(() => draft.setValues(values), [draft, values]);
 
   const closeDraft = useEffectEvent(async () => {
-    const destination = await draft.close();
-    if (destination) toast.showSuccess(adEditorStrings.draftSaved[destination]);
+    // When the request fails, the copy on the phone still has all the input.
+    const isSavedToServer = await draft.close().catch(() => false);
+    if (isSavedToServer) toast.showSuccess(adEditorStrings.draftSaved);
+    else if (draft.hasLocalCopy()) toast.showSuccess(adEditorStrings.draftKeptOnPhone);
     // Added and removed items reach the server without a submission.
     if (ad) void queryClient.invalidateQueries({ queryKey: adKeys.detail(ad.id) });
     await refreshAdLists();

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 
@@ -9,10 +10,11 @@ import { EmptyState, Screen, ScreenHeader, ScrollContent, useToast } from '@/ui'
 import { SearchForm } from './components/SearchForm';
 import type { SearchCriteria } from './criteria';
 import { goToMySearches, parseCriteriaParameter } from './navigation';
-import { useCreateSearchMutation, useIsAtSearchLimit } from './queries';
+import { searchKeys, useCreateSearchMutation, useIsAtSearchLimit } from './queries';
 
 export function NewSearchScreen() {
   const params = useLocalSearchParams<{ criteria?: string }>();
+  const queryClient = useQueryClient();
   const toast = useToast();
   const runWhenSignedIn = useSignInGate();
   const creation = useCreateSearchMutation();
@@ -28,6 +30,8 @@ export function NewSearchScreen() {
   }, [savedSearchId]);
 
   function saveSearch(criteria: SearchCriteria) {
+    // The second tap of a double tap can precede the render that disables the button.
+    if (queryClient.isMutating({ mutationKey: searchKeys.creation }) > 0) return;
     creation.mutate(criteria, {
       onSuccess: ({ isNew }) =>
         toast.showSuccess(isNew ? searchEditorStrings.created : searchEditorStrings.alreadySaved),

@@ -19,6 +19,7 @@ export const searchKeys = {
   all: [...PERSONAL_KEY, 'searches'] as const,
   list: [...PERSONAL_KEY, 'searches', 'list'] as const,
   results: (searchId: string) => [...PERSONAL_KEY, 'searches', 'results', searchId] as const,
+  creation: ['search-creation'] as const,
   preview: (criteria: SearchCriteria) => ['search-preview', criteria] as const,
   similar: (adId: string) => ['similar-search', adId] as const,
 };
@@ -89,6 +90,7 @@ export function useCreateSearchMutation() {
   const queryClient = useQueryClient();
   const requestPushPermission = useRequestPushPermission();
   return useMutation({
+    mutationKey: searchKeys.creation,
     async mutationFn(criteria: SearchCriteria) {
       const response = await apiClient.post<SavedSearch>('/searches', criteria);
       return { search: response.data, isNew: response.status === HttpStatusCode.Created };

@@ -18,6 +18,7 @@ export function LocationsField({ placeholder }: { placeholder: string }) {
   const fieldProps = {
     label: searchEditorStrings.locations,
     hint: catalogStrings.locationLimit(limits.maxLocationsPerSearch),
+    className: 'mb-2',
     error: fieldState.error?.message,
   };
 

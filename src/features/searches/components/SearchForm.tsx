@@ -82,7 +82,7 @@ export function SearchForm(props: SearchFormProps) {
             <FormLiveCount />
             <Button
               label={submitLabel}
-              isLoading={isSaving}
+              isLoading={isSaving || isSaved}
               onPress={() => form.handleSubmit(onSubmit, showErrors)()}
             />
           </>
