@@ -33,6 +33,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// The first comes from react-native-switch, and the second from a sheet that has no native view.
+const LIBRARY_WARNINGS = /`useNativeDriver` was not specified|scrollable node handle id/;
+const printWarning = console.warn;
+console.warn = (...values) => {
+  if (!LIBRARY_WARNINGS.test(String(values[0]))) printWarning(...values);
+};
+
 configure({ asyncUtilTimeout: 10_000 });
 
 beforeAll(() => mockServer.listen({ onUnhandledRequest: 'error' }));
