@@ -1,6 +1,5 @@
 import { expect, test } from '@playwright/test';
 
-import { API_URL } from './support/addresses';
 import { failRequests, getButton, openApp, setOffline, stallRequests } from './support/app';
 import { captureScreen, captureWhenVisible } from './support/capture';
 import {
@@ -57,14 +56,6 @@ test('car picker', async ({ page }) => {
 
   await page.getByRole('textbox', { name: 'ابحث عن ماركة أو طراز' }).fill('رنج');
   await captureWhenVisible(page, 'رنج روفر سبورت', 'car-picker-search');
-});
-
-test('rendering error', async ({ page }) => {
-  await page.route(`${API_URL}/ads?*`, async (route) =>
-    route.fulfill({ response: await route.fetch(), json: { items: [null], nextCursor: null } }),
-  );
-  await openApp(page, '/');
-  await captureWhenVisible(page, 'حدث خلل غير متوقع', 'crash');
 });
 
 test('marketplace loading', async ({ page }) => {

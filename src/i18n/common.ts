@@ -3,7 +3,6 @@ export const commonStrings = {
   back: 'رجوع',
   close: 'إغلاق',
   cancel: 'إلغاء',
-  done: 'تم',
   save: 'حفظ',
   edit: 'تعديل',
   delete: 'حذف',
