@@ -37,7 +37,7 @@ const dark: Palette = {
   page: '#0A0A0A',
   card: '#171717',
   inset: '#262626',
-  line: '#2B2B2B',
+  line: '#333333',
   lineStrong: '#4A4A4A',
   primary: '#FAFAFA',
   secondary: '#BDBDBD',
