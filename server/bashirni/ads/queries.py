@@ -5,6 +5,7 @@ from typing import Any
 from sqlalchemy import ColumnElement, Select, and_, or_, select
 from sqlalchemy.orm import joinedload
 
+from bashirni.accounts.models import User
 from bashirni.ads.models import Ad, AdState
 from bashirni.ads.visibility import build_visibility_condition
 from bashirni.core.database import db
@@ -15,7 +16,9 @@ from bashirni.core.pagination import Page, fetch_page
 def select_ads() -> Select[Ad]:
     """Select ads with everything that `AdSchema` renders. Call `unique()` on the result."""
     # SQLAlchemy applies a LIMIT in a subquery, so only the ads of the page are joined.
-    return select(Ad).options(joinedload(Ad.owner), joinedload(Ad.media))
+    return select(Ad).options(
+        joinedload(Ad.owner).load_only(User.display_name, User.kind), joinedload(Ad.media)
+    )
 
 
 def fetch_ad_page(statement: Select[*tuple[Any, ...]], cursor: str | None) -> Page[Any]:

@@ -1,6 +1,6 @@
 """Which ads a viewer may see. Every list, result, badge and alert uses this condition."""
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, select
 
 from bashirni.accounts.models import Block
 from bashirni.ads.models import Ad, AdState
@@ -19,8 +19,6 @@ def build_visibility_condition(
 
 def build_block_condition(viewer_id: int | SQLColumnExpression[int]) -> ColumnElement[bool]:
     """Return the condition that the viewer has blocked the owner of an `Ad`."""
-    return (
-        exists()
-        .where(Block.blocker_id == viewer_id, Block.blocked_id == Ad.owner_id)
-        .correlate_except(Block)
-    )
+    # A negated IN is one hashed lookup per ad, where a negated EXISTS is a nested-loop join.
+    blocked_ids = select(Block.blocked_id).where(Block.blocker_id == viewer_id)
+    return Ad.owner_id.in_(blocked_ids.correlate_except(Block))
