@@ -55,9 +55,9 @@ class Comparison:
     def is_near_match(self) -> Condition:
         checks = self.checks.values()
         miss_count = reduce(add, (cast(not_(check.is_met), Integer) for check in checks))
-        # Equivalent to miss_count = 1, whose low selectivity estimate makes the planner abandon
-        # the ordered index scan.
-        has_one_miss = and_(miss_count <= 1, not_(and_(*(check.is_met for check in checks))))
+        # Equivalent to miss_count = 1. The planner assumes that = passes few rows and <> most, and
+        # a low estimate makes it abandon the ordered index scan.
+        has_one_miss = cast(miss_count == 1, Integer) != 0
         return and_(
             self.is_same_kind, *(check.is_within_tolerance for check in checks), has_one_miss
         )
